@@ -1,0 +1,23 @@
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    roots: ['<rootDir>/test'],
+    testPathIgnorePatterns: ['<rootDir>/test/tooling/'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+    transform: { '\\.(webp|mp3|ttf)$': '<rootDir>/test/support/assetTransformer.js' },
+  };
+}
+
+/** The generators and the files that they write are the same on both platforms. */
+const toolingProject = {
+  displayName: 'tooling',
+  testEnvironment: 'node',
+  roots: ['<rootDir>/test/tooling'],
+};
+
+module.exports = {
+  projects: [createPlatformProject('ios'), createPlatformProject('android'), toolingProject],
+  testTimeout: 120_000,
+};
