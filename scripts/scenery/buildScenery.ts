@@ -1,0 +1,22 @@
+import path from 'node:path';
+
+import {
+  createIndexModule,
+  findChangedSources,
+  removeOrphanedImages,
+  SCENERY_DIRECTORY,
+  writeHashes,
+  writeImage,
+} from './sceneryImages';
+import { readSvgSources } from './svgSources';
+import { writeFormattedFile } from './writeFormattedFile';
+
+const sources = readSvgSources().sort((a, b) => a.key.localeCompare(b.key, 'en'));
+const changedSources = findChangedSources(sources);
+
+for (const source of changedSources) await writeImage(source);
+removeOrphanedImages(sources);
+writeHashes(sources);
+await writeFormattedFile(path.join(SCENERY_DIRECTORY, 'index.ts'), createIndexModule(sources));
+
+console.log(`Rasterized ${changedSources.length} of ${sources.length} scenery images.`);
