@@ -23,6 +23,8 @@ export interface RenderOptions {
   size: number;
   /** Shadow maps for the key light. Ambient occlusion uses twice as many. */
   shadowMapCount: number;
+  /** Multiplies the mesh cell sizes and the shadow texel size. */
+  cellScale: number;
   hasGroundShadow: boolean;
 }
 
@@ -31,8 +33,8 @@ export interface Illustration {
   shadow?: Bitmap;
 }
 
-export const DRAFT_QUALITY = { size: 1024, shadowMapCount: 8 };
-export const FINAL_QUALITY = { size: 3072, shadowMapCount: 24 };
+export const DRAFT_QUALITY: RenderOptions = { size: 1024, shadowMapCount: 6, cellScale: 2, hasGroundShadow: false };
+export const FINAL_QUALITY: RenderOptions = { size: 2048, shadowMapCount: 24, cellScale: 1, hasGroundShadow: true };
 
 const DEFAULT_FRAME_COVERAGE = 0.94;
 const KEY_HALF_ANGLE = 0.42;
@@ -40,10 +42,10 @@ const AMBIENT_HALF_ANGLE = 1.7;
 
 export function renderSpecies(
   species: Species,
-  { size, shadowMapCount, hasGroundShadow }: RenderOptions,
+  { size, shadowMapCount, cellScale, hasGroundShadow }: RenderOptions,
 ): Illustration {
   const view = species.view ?? TOP_VIEW;
-  const parts = assembleParts(species);
+  const parts = assembleParts(species, cellScale);
   const meshes = parts.map(({ mesh }) => mesh);
   const camera = fitCamera(createBasis(view), meshes, size, species.frameCoverage ?? DEFAULT_FRAME_COVERAGE);
   const buffer = rasterizeMeshes(meshes, camera);
@@ -51,7 +53,7 @@ export function renderSpecies(
 
   const lightBasis = createLightBasis(view);
   const keyDirection = toModelSpace(lightBasis, KEY_DIRECTION);
-  const cloud = createPointCloud(meshes);
+  const cloud = createPointCloud(meshes, cellScale);
   const keyMaps = createShadowMaps(cloud, keyDirection, KEY_HALF_ANGLE, shadowMapCount);
   const ambientMaps = createShadowMaps(cloud, camera.back, AMBIENT_HALF_ANGLE, 2 * shadowMapCount);
 

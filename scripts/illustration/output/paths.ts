@@ -1,0 +1,24 @@
+import { join } from 'node:path';
+
+// Every path is relative to the repository root.
+export const RENDERER_DIRECTORY = 'scripts/illustration';
+export const SPECIES_DIRECTORY = join(RENDERER_DIRECTORY, 'species');
+export const ROSTER_PATH = 'assets/content/species.json';
+export const IMAGE_DIRECTORY = 'assets/images';
+export const DRAFT_DIRECTORY = '.cache/drafts';
+export const DRAFT_SILHOUETTE_DIRECTORY = join(DRAFT_DIRECTORY, 'silhouettes');
+
+export const IMAGE_KINDS = ['large', 'thumbnail', 'silhouette'] as const;
+export type ImageKind = (typeof IMAGE_KINDS)[number];
+
+export function getImagePath(kind: ImageKind, speciesId: string): string {
+  return join(IMAGE_DIRECTORY, kind, `${speciesId}.webp`);
+}
+
+export function getDraftPath(speciesId: string): string {
+  return join(DRAFT_DIRECTORY, `${speciesId}.png`);
+}
+
+export function getDraftSilhouettePath(speciesId: string): string {
+  return join(DRAFT_SILHOUETTE_DIRECTORY, `${speciesId}.png`);
+}
