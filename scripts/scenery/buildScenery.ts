@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import { createMapSources, getRegionCenters } from './maps';
 import {
   createIndexModule,
   findChangedSources,
@@ -11,12 +12,13 @@ import {
 import { readSvgSources } from './svgSources';
 import { writeFormattedFile } from './writeFormattedFile';
 
-const sources = readSvgSources().sort((a, b) => a.key.localeCompare(b.key, 'en'));
+const sources = [...readSvgSources(), ...createMapSources()].sort((a, b) => a.key.localeCompare(b.key, 'en'));
 const changedSources = findChangedSources(sources);
 
 for (const source of changedSources) await writeImage(source);
 removeOrphanedImages(sources);
 writeHashes(sources);
 await writeFormattedFile(path.join(SCENERY_DIRECTORY, 'index.ts'), createIndexModule(sources));
+await writeFormattedFile(path.join(SCENERY_DIRECTORY, 'regionCenters.json'), JSON.stringify(getRegionCenters()));
 
 console.log(`Rasterized ${changedSources.length} of ${sources.length} scenery images.`);
