@@ -11,10 +11,18 @@ import { renameFont } from './renameFont';
 
 const LICENSE_DIRECTORY = `${FONT_DIRECTORY}/licenses`;
 
+/** The features that text engines apply by default, plus tabular digits. The rest only add alternate glyphs. */
+const LAYOUT_FEATURES = 'calt ccmp clig curs fina init isol kern liga locl mark medi mkmk rclt rlig rvrn tnum'.split(
+  ' ',
+);
+
 async function createSubset({ family, typeface, text }: FontSubset): Promise<Buffer> {
   const sourceFont = readSourceFont(typeface);
   const { copyright } = create(sourceFont) as Font;
-  return subsetFont(renameFont(sourceFont, family, copyright), text, { targetFormat: 'truetype' });
+  return subsetFont(renameFont(sourceFont, family, copyright), text, {
+    targetFormat: 'truetype',
+    keepFeatures: LAYOUT_FEATURES,
+  });
 }
 
 function removeOrphanedFonts(families: string[]): void {
