@@ -2,7 +2,7 @@
 // Writes a coarse render and its silhouette for each species, and prints the closest silhouettes among all drafts.
 import sharp, { type Sharp } from 'sharp';
 import { loadSpecies } from './loadSpecies';
-import { composeImage, composeSilhouette, CREAM } from './output/compose';
+import { composeImage, composeSilhouette, CREAM, encodeLayer } from './output/compose';
 import { listSpeciesIds, writeFileAtomically } from './output/files';
 import { measureOverlap, readSilhouetteMask } from './output/overlap';
 import { DRAFT_SILHOUETTE_DIRECTORY, getDraftPath, getDraftSilhouettePath } from './output/paths';
@@ -14,8 +14,9 @@ const CLOSEST_COUNT = 3;
 
 async function writeOnCream(image: Sharp, path: string): Promise<void> {
   // sharp flattens before it composites, so flattening needs a second pipeline.
-  const composed = await image.png({ compressionLevel: 0 }).toBuffer();
-  const flattened = sharp(composed).flatten({ background: CREAM }).png({ compressionLevel: 2 });
+  const flattened = sharp(await encodeLayer(image))
+    .flatten({ background: CREAM })
+    .png({ compressionLevel: 2 });
   await writeFileAtomically(path, await flattened.toBuffer());
 }
 

@@ -1,22 +1,23 @@
 import { assembleParts } from '../anatomy/assemble';
 import type { Species } from '../anatomy/types';
-import { normalize, scale, UP } from '../math/vector';
-import { encodeColor, type Bitmap } from './bitmap';
+import { UP } from '../math/vector';
+import type { Bitmap } from './bitmap';
 import {
   createBasis,
   createLightBasis,
   fitCamera,
+  measureBounds,
   measureExtent,
   toModelSpace,
   TOP_VIEW,
-  unprojectPixel,
+  type Bounds,
 } from './camera';
-import { getContourFactor } from './contour';
 import { renderGroundShadow } from './groundShadow';
-import { createPointCloud, createShadowMaps, measureVisibility } from './occlusion';
-import { rasterizeMeshes } from './rasterize';
-import { shadeSurface } from './shade';
+import { renderHalo, type Halo } from './halo';
+import { getShadowCasters, rasterizeLayers } from './layers';
 import { KEY_DIRECTION } from './lighting';
+import { createPointCloud, createShadowMaps } from './occlusion';
+import { paintLayers } from './paint';
 
 export interface RenderOptions {
   /** Width and height in pixels. There is no antialiasing, so final renders are downsampled. */
@@ -30,7 +31,12 @@ export interface RenderOptions {
 
 export interface Illustration {
   beetle: Bitmap;
+  /** The silhouette: it includes transparent parts, and excludes the halo and the shadow. */
+  coverage: Bitmap;
   shadow?: Bitmap;
+  halo?: Halo;
+  /** The body with its horns and mandibles, without legs, antennae, hair or props. */
+  bodyBounds: Bounds;
 }
 
 export const DRAFT_QUALITY: RenderOptions = { size: 1024, shadowMapCount: 6, cellScale: 2, hasGroundShadow: false };
@@ -40,37 +46,29 @@ const DEFAULT_FRAME_COVERAGE = 0.94;
 const KEY_HALF_ANGLE = 0.42;
 const AMBIENT_HALF_ANGLE = 1.7;
 
-export function renderSpecies(
-  species: Species,
-  { size, shadowMapCount, cellScale, hasGroundShadow }: RenderOptions,
-): Illustration {
+export function renderSpecies(species: Species, options: RenderOptions): Illustration {
+  const { size, shadowMapCount, cellScale, hasGroundShadow } = options;
   const view = species.view ?? TOP_VIEW;
   const parts = assembleParts(species, cellScale);
   const meshes = parts.map(({ mesh }) => mesh);
   const camera = fitCamera(createBasis(view), meshes, size, species.frameCoverage ?? DEFAULT_FRAME_COVERAGE);
-  const buffer = rasterizeMeshes(meshes, camera);
-  const { meshIndices, depths, normals } = buffer;
 
-  const lightBasis = createLightBasis(view);
-  const keyDirection = toModelSpace(lightBasis, KEY_DIRECTION);
-  const cloud = createPointCloud(meshes, cellScale);
-  const keyMaps = createShadowMaps(cloud, keyDirection, KEY_HALF_ANGLE, shadowMapCount);
-  const ambientMaps = createShadowMaps(cloud, camera.back, AMBIENT_HALF_ANGLE, 2 * shadowMapCount);
-
-  const pixels = new Uint8ClampedArray(size * size * 4);
-  meshIndices.forEach((meshIndex, pixel) => {
-    if (meshIndex < 0) return;
-    const position = unprojectPixel(camera, pixel % size, Math.floor(pixel / size), depths[pixel]);
-    const normal = normalize([normals[pixel * 3], normals[pixel * 3 + 1], normals[pixel * 3 + 2]]);
-    const visibility = {
-      key: measureVisibility(keyMaps, position, normal),
-      ambient: measureVisibility(ambientMaps, position, normal),
-    };
-    const color = shadeSurface(parts[meshIndex], position, normal, lightBasis, visibility);
-    pixels.set([...encodeColor(scale(color, getContourFactor(buffer, parts, size, pixel))), 255], pixel * 4);
+  const basis = createLightBasis(view);
+  const keyDirection = toModelSpace(basis, KEY_DIRECTION);
+  const cloud = createPointCloud(parts.map(getShadowCasters), cellScale);
+  const { beetle, coverage, emissionMap } = paintLayers(rasterizeLayers(parts, camera), camera, {
+    basis,
+    keyMaps: createShadowMaps(cloud, keyDirection, KEY_HALF_ANGLE, shadowMapCount),
+    ambientMaps: createShadowMaps(cloud, camera.back, AMBIENT_HALF_ANGLE, 2 * shadowMapCount),
   });
 
   const [groundZ] = measureExtent(meshes, UP);
-  const shadow = hasGroundShadow ? renderGroundShadow(cloud, groundZ, keyDirection, camera) : undefined;
-  return { beetle: { size, channelCount: 4, pixels }, shadow };
+  const bodyMeshes = parts.filter(({ isBody }) => isBody).map(({ mesh }) => mesh);
+  return {
+    beetle,
+    coverage,
+    shadow: hasGroundShadow ? renderGroundShadow(cloud, groundZ, keyDirection, camera) : undefined,
+    halo: renderHalo(emissionMap),
+    bodyBounds: measureBounds(camera, bodyMeshes),
+  };
 }
