@@ -1,0 +1,99 @@
+import type { Species } from '../anatomy/types';
+import type { Outline } from '../geometry/outline';
+import { maskMargin, maskMidline, maskPatch } from '../surface/masks';
+import { createGlossyMaterial, createSatinMaterial } from '../surface/material';
+import { carvePunctures, carveSuture } from '../surface/relief';
+
+const satinBlack = { ...createSatinMaterial('#28252c', '#0c0a0d'), roughness: 0.2, gloss: 1.2 };
+const polishedBlack = { ...createGlossyMaterial('#272128', '#0b090c'), gloss: 1.25 };
+const orange = { ...createGlossyMaterial('#f09420', '#b85410'), roughness: 0.14, gloss: 0.6 };
+
+// prettier-ignore
+const rearPatch: Outline = [
+  [10, 200, 'corner'], [50, 140], [110, 108], [160, 130], [164, 220], [140, 320], [86, 398], [10, 432, 'corner'],
+];
+
+/** Orange-back stag: black with two orange rear patches, a humped head and thick down-curved forked mandibles. */
+// prettier-ignore
+export const hexarthriusParryi: Species = {
+  speciesId: 'hexarthrius-parryi',
+  view: { azimuth: 314, elevation: 58, roll: -4, lightRoll: -24 },
+  elytra: {
+    outline: [[0, -22], [84, -16], [144, 0, 'corner'], [166, 62], [168, 184], [146, 310], [90, 402], [0, 438]],
+    height: 120,
+    rim: 5,
+    bumps: [[122, 38, 28, 36, 10]],
+    material: { ...polishedBlack, roughness: 0.13, gloss: 0.9 },
+    markings: [
+      [maskPatch(rearPatch, { feather: 12, spread: 10, irregularity: 3 }), createGlossyMaterial('#8c3010', '#3c1208')],
+      [maskPatch(rearPatch, { feather: 10, spread: -4, irregularity: 3 }), orange],
+      [maskMidline(6, { feather: 3 }), polishedBlack],
+      [maskMargin(7, { feather: 4 }), polishedBlack],
+    ],
+    relief: [carveSuture(), carvePunctures(5, 0.06)],
+  },
+  scutellum: { halfWidth: 25, y: -2, length: 38, material: polishedBlack },
+  pronotum: {
+    outline: [
+      [0, -156], [74, -154], [140, -166], [166, -144], [170, -100], [180, -56, 'corner'], [154, -38],
+      [140, -6, 'corner'], [70, -2], [0, 2],
+    ],
+    height: 104,
+    squareness: 2.2,
+    rim: 5,
+    material: satinBlack,
+    relief: [carvePunctures(6, -0.3)],
+  },
+  head: {
+    outline: [
+      [0, -336, 'corner'], [24, -310], [50, -298, 'corner'], [138, -306, 'corner'], [158, -268], [156, -238],
+      [162, -206], [134, -160], [76, -132], [0, -128],
+    ],
+    height: 92,
+    squareness: 2.2,
+    rim: 3,
+    bumps: [[0, -280, 44, 46, -18], [70, -232, 38, 40, 30]],
+    material: satinBlack,
+    relief: [carvePunctures(7, -0.35)],
+  },
+  mandibles: {
+    outline: [[70, -266, 'corner'], [134, -266, 'corner'], [136, -316], [80, -316]],
+    height: 28,
+    elevation: 14,
+    horns: [
+      {
+        path: [
+          [102, -280, 16, 38], [136, -366, 40, 35], [156, -460, 42, 30], [146, -550, 18, 24], [116, -620, -14, 18],
+        ],
+      },
+      // The two tines of the fork, the main tooth, then the denticles.
+      { path: [[120, -612, -10, 19], [102, -660, -26, 13], [74, -704, -40, 4]] },
+      { path: [[118, -616, -10, 18], [80, -638, -16, 12], [38, -648, -22, 4]] },
+      { path: [[150, -500, 34, 22], [106, -516, 34, 14], [56, -536, 30, 3]] },
+      { path: [[142, -444, 42, 13], [106, -452, 44, 3]] },
+      { path: [[134, -406, 42, 13], [94, -416, 44, 3]] },
+      { path: [[112, -348, 34, 18], [62, -366, 36, 3]] },
+    ],
+    fillet: 13,
+    material: { ...polishedBlack, roughness: 0.12 },
+    relief: [carvePunctures(6, -0.12)],
+  },
+  eye: { position: [150, -254, 26, 20] },
+  antenna: {
+    kind: 'lamellate',
+    path: [[138, -286, -4], [238, -322, 10], [270, -362, 10], [284, -416, 10]],
+    radius: 8.5,
+    material: polishedBlack,
+  },
+  legs: {
+    front: [[66, -80, -36], [240, -84, 0], [346, -178, -46], [428, -284, -96]],
+    middle: [[66, 50, -40], [252, 56, 2], [346, 130, -46], [456, 168, -96]],
+    hind: [[66, 160, -40], [244, 240, 2], [288, 370, -46], [356, 470, -96]],
+    radius: 26,
+    toothCounts: [5, 1, 0],
+    tarsus: 'slender',
+    material: polishedBlack,
+    relief: [carvePunctures(8, 0.2)],
+  },
+  fringeColor: '#d8963a',
+};
