@@ -1,7 +1,5 @@
 // Usage: npm run -s draft:sheet -- [--silhouettes] <output.png> <speciesId>...
 // Writes a labelled contact sheet from existing drafts.
-import { mkdir } from 'node:fs/promises';
-import { dirname } from 'node:path';
 import { parseArgs } from 'node:util';
 import { getDraftPath, getDraftSilhouettePath } from './output/paths';
 import { writeContactSheet } from './output/writeContactSheet';
@@ -22,6 +20,5 @@ const getPath = options.silhouettes ? getDraftSilhouettePath : getDraftPath;
 const tiles = speciesIds.map((speciesId) => ({ imagePath: getPath(speciesId), label: speciesId }));
 const columnCount = Math.ceil(Math.sqrt(tiles.length));
 const tileSize = Math.max(MIN_TILE_SIZE, Math.floor(SHEET_WIDTH / columnCount));
-await mkdir(dirname(sheetPath), { recursive: true });
 await writeContactSheet(tiles, sheetPath, { columnCount, tileSize });
 console.log(sheetPath);

@@ -1,11 +1,11 @@
-import { join, resolve } from 'node:path';
+import { resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import type { Species } from './anatomy/types';
-import { SPECIES_DIRECTORY } from './output/paths';
+import { getSpeciesPath } from './output/paths';
 
 /** Imports the single export of `species/<speciesId>.ts`. No other species is loaded, so errors stay local. */
 export async function loadSpecies(speciesId: string): Promise<Species> {
-  const path = join(SPECIES_DIRECTORY, `${speciesId}.ts`);
+  const path = getSpeciesPath(speciesId);
   const exports: Species[] = Object.values(await import(pathToFileURL(resolve(path)).href));
   if (exports.length !== 1 || exports[0].speciesId !== speciesId) {
     throw new Error(`${path} must have exactly one export, a Species with speciesId "${speciesId}"`);
