@@ -4,6 +4,7 @@ import { createGlossyMaterial, createMetallicMaterial } from '../surface/materia
 import { carvePunctures, carveSuture, carveWrinkles } from '../surface/relief';
 
 const black = { ...createGlossyMaterial('#2a3534', '#090c0d'), gloss: 1.35 };
+const greenBlack = { ...createMetallicMaterial('#345a3e', '#1b3e30', '#0a171e'), gloss: 0.95 };
 
 /** Caucasus beetle: three thick, bowed horns, a large tooth on the head horn, long forelegs and a green-black body. */
 // prettier-ignore
@@ -18,11 +19,11 @@ export const chalcosomaChiron: Species = {
     squareness: 2.2,
     rim: 5,
     bumps: [[170, 56, 40, 48, 13], [104, 366, 44, 44, 7]],
-    material: { ...createMetallicMaterial('#3a6242', '#1e4434', '#0a171e'), gloss: 0.95 },
+    material: greenBlack,
     markings: [[maskMottling(130, 0.45), { ...createMetallicMaterial('#4a4c26', '#24402a', '#0c1c1c'), gloss: 0.95 }]],
     relief: [carveSuture(), carvePunctures(13, 0.05), carveWrinkles(44, 0.25)],
   },
-  scutellum: { halfWidth: 38, y: 2, length: 56, material: black },
+  scutellum: { halfWidth: 38, y: 2, length: 56, material: { ...greenBlack, gloss: 0.4 } },
   pronotum: {
     outline: [[0, -206], [72, -212, 'corner'], [138, -178], [172, -104], [152, -12, 'corner'], [80, 8], [0, 16]],
     height: 150,

@@ -49,11 +49,10 @@ export const dynastesGrantii: Species = {
       {
         path: [
           [0, -96, 96, 68], [0, -186, 156, 42], [0, -290, 204, 27], [0, -410, 234, 19], [0, -510, 238, 13],
-          [0, -560, 230, 9],
+          [0, -566, 229, 8], [0, -612, 212, 3],
         ],
       },
-      // The notched tip, then the paired spikes at the base.
-      { path: [[4, -562, 229, 6], [20, -606, 214, 2.5]] },
+      // Paired spikes at the base.
       { path: [[38, -178, 116, 17], [52, -226, 124, 9], [56, -258, 122, 2.5]] },
     ],
     fillet: 20,

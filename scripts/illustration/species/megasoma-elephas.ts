@@ -14,7 +14,7 @@ const coatMottling = [maskMottling(70, 0.6), createMatteMaterial('#c08c44')] as 
 const coat: Fur = { color: '#eabf6a', length: 8, density: 9, lean: 0.65, markings: [coatMottling] };
 
 /** A sphere around the tip of each thoracic horn, where the velvet ends. */
-const maskHornTips: Mask = ({ x, y, z }) => smoothstep(175, 105, Math.hypot(Math.abs(x) - 330, y + 214, z - 214));
+const maskHornTips: Mask = ({ x, y, z }) => smoothstep(175, 105, Math.hypot(Math.abs(x) - 338, y + 164, z - 220));
 
 const maskElytralSeams: Mask = (point) => Math.max(maskMidline(5)(point), maskMargin(-0.5)(point));
 
@@ -37,7 +37,7 @@ export const megasomaElephas: Species = {
       {
         ...coat,
         mask: (point) => 1 - maskElytralSeams(point),
-        markings: [coatMottling, [maskGradient('y', 100, -30), wornVelvet], [maskGradient('z', 110, -110), wornVelvet]],
+        markings: [coatMottling, [maskGradient('y', 90, 0), wornVelvet], [maskGradient('z', 110, -110), wornVelvet]],
       },
     ],
     relief: [carveSuture(5), carveWrinkles(3, 0.35)],
@@ -49,7 +49,7 @@ export const megasomaElephas: Species = {
     depth: 60,
     elevation: [[-230, -2], [30, 16]],
     rim: 5,
-    horns: [{ path: [[126, -130, 98, 52], [206, -156, 132, 32], [276, -184, 172, 18], [330, -214, 214, 4]] }],
+    horns: [{ path: [[126, -130, 98, 52], [208, -138, 130, 32], [282, -148, 170, 18], [338, -164, 220, 4]] }],
     fillet: 28,
     material: velvet,
     markings: [[maskMottling(70, 0.6), wornVelvet], [maskHornTips, black]],
@@ -73,13 +73,13 @@ export const megasomaElephas: Species = {
     ],
     fillet: 20,
     material: black,
-    markings: [[maskGradient('y', -420, -320), velvet]],
-    fur: [{ ...coat, length: 6, mask: maskGradient('y', -390, -300) }],
+    markings: [[maskGradient('y', -400, -320), wornVelvet]],
+    fur: [{ ...coat, color: '#c4924a', length: 6, mask: maskGradient('y', -360, -290) }],
   },
   eye: { position: [72, -280, -2, 24] },
   antenna: {
     kind: 'lamellate',
-    path: [[52, -306, -32], [92, -340, -56], [110, -384, -74], [116, -434, -86]],
+    path: [[52, -306, -32], [104, -336, -52], [132, -372, -68], [146, -416, -80]],
     radius: 8.5,
     material: createGlossyMaterial('#6a3416', '#30160a'),
   },
@@ -88,8 +88,8 @@ export const megasomaElephas: Species = {
     middle: [[76, 56, -84], [276, 30, -88], [306, 10, -244], [396, -70, -280]],
     hind: [[76, 190, -84], [276, 316, -84], [298, 400, -232], [316, 510, -278]],
     farSide: {
-      front: [[64, -96, -52], [150, -140, -116], [166, -250, -240], [170, -396, -278]],
-      middle: [[60, 50, -84], [160, 56, -120], [166, 50, -248], [190, -40, -280]],
+      front: [[64, -96, -52], [176, -190, -112], [186, -306, -240], [186, -446, -278]],
+      middle: [[60, 50, -84], [170, 36, -120], [176, 30, -248], [200, -60, -280]],
       hind: [[40, 260, -84], [50, 460, -130], [26, 470, -254], [14, 560, -280]],
     },
     radius: 35,
