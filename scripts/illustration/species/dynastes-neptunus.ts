@@ -4,7 +4,7 @@ import { carvePunctures, carveSuture, carveWrinkles } from '../surface/relief';
 
 const jetBlack = { ...createGlossyMaterial('#272a3a', '#090a11'), gloss: 1.4 };
 
-/** Neptune beetle: jet black, with a thin, furred thoracic horn, two spikes at its base and a long, toothed head horn. */
+/** Neptune beetle: jet black, a thin, furred thoracic horn, two spikes at its base and a long, toothed head horn. */
 // prettier-ignore
 export const dynastesNeptunus: Species = {
   speciesId: 'dynastes-neptunus',

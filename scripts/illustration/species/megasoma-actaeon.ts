@@ -6,7 +6,7 @@ import { carvePunctures, carveSuture, carveWrinkles } from '../surface/relief';
 const charcoal = { ...createSatinMaterial('#45464e', '#17181d'), roughness: 0.42, gloss: 0.85 };
 const polishedBlack = { ...createSatinMaterial('#2a2a32', '#0c0c10'), roughness: 0.14, gloss: 1.25 };
 
-/** Actaeon beetle: a wide, boxy, matte charcoal body, two thick horns that point forward and a stout forked head horn. */
+/** Actaeon beetle: wide, boxy and matte charcoal, with two thick, forward-pointing horns and a forked head horn. */
 // prettier-ignore
 export const megasomaActaeon: Species = {
   speciesId: 'megasoma-actaeon',
