@@ -74,7 +74,7 @@ export function createSpike(limb: Limb, spike: Spike): Solid {
 }
 
 export function createLimbHair(limb: Limb, hair: LimbHair): Hair[] {
-  const { length, side = 'inner', range: [start, end] = [0.1, 1], density = side === 'around' ? 0.4 : 4 } = hair;
+  const { length, side = 'inner', range: [start, end] = [0.1, 1], density = side === 'around' ? 1 : 4 } = hair;
   const signs = { outer: [1], inner: [-1], both: [-1, 1], around: [0] }[side];
   return signs.map((sign) => ({
     path: getFractions(start, end, 5).map((at): TubePoint => {

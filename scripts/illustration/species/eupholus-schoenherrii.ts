@@ -20,7 +20,7 @@ const BANDS = [
   [500, 11],
 ];
 
-/** Cross bands that arch with the dome and widen toward the sides. */
+/** Cross bands that arch with the dome. */
 const maskBands: Mask = ({ x, y, z }) => {
   const position = y + 0.14 * (z - 130) + 3 * sampleNoise(x / 14, y / 14, 0);
   return Math.max(...BANDS.map(([center, halfWidth]) => smoothstep(1, -1, Math.abs(position - center) - halfWidth)));
