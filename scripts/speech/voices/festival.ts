@@ -12,6 +12,12 @@ const SELECT_VOICE = `
 (voice_cmu_us_slt_arctic_hts)
 (set! hts_engine_params (cons '("-r" 0.9) hts_engine_params))`;
 
+/** Words that the dictionary lacks and that no respelling corrects. Each syllable ends with its stress. */
+const ADD_LEXICON_ENTRIES = `
+(lex.add.entry '("actaeon" nil (((ae k) 0) ((t iy) 1) ((ax n) 0))))
+(lex.add.entry '("papuan" nil (((p ae) 1) ((p y uw) 0) ((ax n) 0))))
+(lex.add.entry '("scarab" nil (((s k eh) 1) ((r ax b) 0))))`;
+
 const DEFINE_PRINT_PHONEMES = `
 (define (print-syllable syllable)
   (format t "%s" (if (equal? (item.feat syllable 'stress) 0) "." "'"))
@@ -31,7 +37,7 @@ function createUtterance({ pronunciation }: Clip): string {
 function runScript(expressions: string[]): string {
   return withTemporaryDirectory((directory) => {
     const scriptPath = path.join(directory, 'script.scm');
-    writeFileSync(scriptPath, [SELECT_VOICE, ...expressions].join('\n'));
+    writeFileSync(scriptPath, [SELECT_VOICE, ADD_LEXICON_ENTRIES, ...expressions].join('\n'));
     return runCommand('festival', ['--batch', scriptPath]);
   });
 }
