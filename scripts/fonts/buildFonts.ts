@@ -16,13 +16,12 @@ const LAYOUT_FEATURES = 'calt ccmp clig curs fina init isol kern liga locl mark 
   ' ',
 );
 
+const SUBSET_OPTIONS = { targetFormat: 'truetype', keepFeatures: LAYOUT_FEATURES } as const;
+
 async function createSubset({ family, typeface, text }: FontSubset): Promise<Buffer> {
   const sourceFont = readSourceFont(typeface);
   const { copyright } = create(sourceFont) as Font;
-  return subsetFont(renameFont(sourceFont, family, copyright), text, {
-    targetFormat: 'truetype',
-    keepFeatures: LAYOUT_FEATURES,
-  });
+  return subsetFont(renameFont(sourceFont, family, copyright), text, SUBSET_OPTIONS);
 }
 
 function removeOrphanedFonts(families: string[]): void {

@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import { writeAppImages } from './appImages';
 import { createMapSources, getRegionCenters } from './maps';
 import {
   createIndexModule,
@@ -20,5 +21,7 @@ removeOrphanedImages(sources);
 writeHashes(sources);
 await writeFormattedFile(path.join(SCENERY_DIRECTORY, 'index.ts'), createIndexModule(sources));
 await writeFormattedFile(path.join(SCENERY_DIRECTORY, 'regionCenters.json'), JSON.stringify(getRegionCenters()));
+
+await writeAppImages();
 
 console.log(`Rasterized ${changedSources.length} of ${sources.length} scenery images.`);
