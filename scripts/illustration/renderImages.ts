@@ -15,7 +15,7 @@ const SILHOUETTE_SIZE = 512;
 // A lower alphaQuality shows as bands in the ground shadow.
 const WEBP_OPTIONS: WebpOptions = { quality: 82, alphaQuality: 80, effort: 4, smartSubsample: true };
 /** In degrees. A top view may be tilted to show horns that spread sideways. */
-const MIN_TOP_VIEW_ELEVATION = 60;
+const MIN_TOP_VIEW_ELEVATION = 70;
 
 async function writeImage(kind: ImageKind, speciesId: string, image: Sharp): Promise<void> {
   await writeFileAtomically(getImagePath(kind, speciesId), await image.webp(WEBP_OPTIONS).toBuffer());

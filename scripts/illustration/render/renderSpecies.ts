@@ -40,7 +40,7 @@ export interface Illustration {
 }
 
 export const DRAFT_QUALITY: RenderOptions = { size: 1024, shadowMapCount: 6, cellScale: 2, hasGroundShadow: false };
-export const FINAL_QUALITY: RenderOptions = { size: 2048, shadowMapCount: 16, cellScale: 1, hasGroundShadow: true };
+export const FINAL_QUALITY: RenderOptions = { size: 2048, shadowMapCount: 16, cellScale: 1.35, hasGroundShadow: true };
 
 const DEFAULT_FRAME_COVERAGE = 0.94;
 const KEY_HALF_ANGLE = 0.42;
