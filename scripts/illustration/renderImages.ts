@@ -6,7 +6,7 @@ import { composeImage, composeSilhouette } from './output/compose';
 import { writeFileAtomically, writeJson } from './output/files';
 import { getImagePath, getRecordPath, type ImageKind } from './output/paths';
 import { hashSources, type RenderRecord } from './output/records';
-import { TOP_VIEW, type Bounds } from './render/camera';
+import { TOP_VIEW } from './render/camera';
 import { FINAL_QUALITY, renderSpecies } from './render/renderSpecies';
 
 const LARGE_SIZE = 1024;
@@ -21,11 +21,9 @@ async function writeImage(kind: ImageKind, speciesId: string, image: Sharp): Pro
   await writeFileAtomically(getImagePath(kind, speciesId), await image.webp(WEBP_OPTIONS).toBuffer());
 }
 
-function roundBounds(bounds: Bounds): Bounds {
-  const [left, top, right, bottom] = [bounds.left, bounds.top, bounds.right, bounds.bottom].map((value) =>
-    Number(value.toFixed(3)),
-  );
-  return { left, top, right, bottom };
+function roundValues<Values extends object>(values: Values): Values {
+  const entries = Object.entries(values).map(([key, value]) => [key, Number(value.toFixed(3))]);
+  return Object.fromEntries(entries) as Values;
 }
 
 const speciesId = process.argv[2];
@@ -38,5 +36,11 @@ await writeImage('silhouette', speciesId, await composeSilhouette(illustration, 
 
 // The record is written last, so an interrupted render is repeated.
 const view = (species.view ?? TOP_VIEW).elevation >= MIN_TOP_VIEW_ELEVATION ? 'top' : 'side';
-const record: RenderRecord = { sourceHash, view, bodyBounds: roundBounds(illustration.bodyBounds) };
+const { bodyBounds, bodyAxis } = illustration;
+const record: RenderRecord = {
+  sourceHash,
+  view,
+  bodyBounds: roundValues(bodyBounds),
+  bodyAxis: { head: roundValues(bodyAxis.head), tail: roundValues(bodyAxis.tail) },
+};
 await writeJson(getRecordPath(speciesId), record);

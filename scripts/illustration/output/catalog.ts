@@ -16,8 +16,8 @@ export async function writeCatalog(speciesIds: readonly string[]): Promise<void>
 async function writeMetadata(speciesIds: readonly string[]): Promise<void> {
   const entries = await Promise.all(
     speciesIds.map(async (speciesId) => {
-      const { view, bodyBounds } = await readRecord(speciesId);
-      return [speciesId, { view, bodyBounds, silhouetteGroupId: getSilhouetteGroupId(speciesId) }];
+      const { view, bodyBounds, bodyAxis } = await readRecord(speciesId);
+      return [speciesId, { view, bodyBounds, bodyAxis, silhouetteGroupId: getSilhouetteGroupId(speciesId) }];
     }),
   );
   await writeJson(METADATA_PATH, Object.fromEntries(entries));

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import type { BodyAxis } from '../render/bodyAxis';
 import type { Bounds } from '../render/camera';
 import { readJson } from './files';
 import { getImagePath, getRecordPath, getSpeciesPath, IMAGE_KINDS, RENDERER_DIRECTORY } from './paths';
@@ -12,6 +13,7 @@ export interface RenderRecord {
   /** `'side'` includes three-quarter views. */
   view: 'top' | 'side';
   bodyBounds: Bounds;
+  bodyAxis: BodyAxis;
 }
 
 // The sources, relative to RENDERER_DIRECTORY, that affect the pixels of every species.

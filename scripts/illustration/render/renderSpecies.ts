@@ -2,6 +2,7 @@ import { assembleParts } from '../anatomy/assemble';
 import type { Species } from '../anatomy/types';
 import { UP } from '../math/vector';
 import type { Bitmap } from './bitmap';
+import { measureBodyAxis, type BodyAxis } from './bodyAxis';
 import {
   createBasis,
   createLightBasis,
@@ -37,6 +38,7 @@ export interface Illustration {
   halo?: Halo;
   /** The body with its horns and mandibles, without legs, antennae, hair or props. */
   bodyBounds: Bounds;
+  bodyAxis: BodyAxis;
 }
 
 export const DRAFT_QUALITY: RenderOptions = { size: 1024, shadowMapCount: 6, cellScale: 2, hasGroundShadow: false };
@@ -70,5 +72,6 @@ export function renderSpecies(species: Species, options: RenderOptions): Illustr
     shadow: hasGroundShadow ? renderGroundShadow(cloud, groundZ, keyDirection, camera) : undefined,
     halo: renderHalo(emissionMap),
     bodyBounds: measureBounds(camera, bodyMeshes),
+    bodyAxis: measureBodyAxis(camera, view, bodyMeshes),
   };
 }
