@@ -8,6 +8,7 @@ import { readLicense, readSourceFont } from './fontPackages';
 import { FONT_DIRECTORY, getFontFile, listFontSubsets, type FontSubset } from './fontSubsets';
 import { createIndexModule } from './indexModule';
 import { renameFont } from './renameFont';
+import { setLineMetrics } from './setLineMetrics';
 
 const LICENSE_DIRECTORY = `${FONT_DIRECTORY}/licenses`;
 
@@ -19,7 +20,7 @@ const LAYOUT_FEATURES = 'calt ccmp clig curs fina init isol kern liga locl mark 
 const SUBSET_OPTIONS = { targetFormat: 'truetype', keepFeatures: LAYOUT_FEATURES } as const;
 
 async function createSubset({ family, typeface, text }: FontSubset): Promise<Buffer> {
-  const sourceFont = readSourceFont(typeface);
+  const sourceFont = setLineMetrics(readSourceFont(typeface), typeface.packageName);
   const { copyright } = create(sourceFont) as Font;
   return subsetFont(renameFont(sourceFont, family, copyright), text, SUBSET_OPTIONS);
 }

@@ -1,7 +1,6 @@
+import { findTableRecordOffset } from './tableDirectory';
+
 // Binary layout: https://learn.microsoft.com/typography/opentype/spec/name
-const TABLE_COUNT_OFFSET = 4;
-const TABLE_DIRECTORY_OFFSET = 12;
-const TABLE_RECORD_SIZE = 16;
 const NAME_HEADER_SIZE = 6;
 const NAME_RECORD_SIZE = 12;
 const WINDOWS_PLATFORM_ID = 3;
@@ -23,14 +22,6 @@ function encodeNameTable(names: string[]): Buffer {
     return [WINDOWS_PLATFORM_ID, UNICODE_ENCODING_ID, ENGLISH_LANGUAGE_ID, nameId, length, offset];
   });
   return Buffer.concat([encodeUint16s([...header, ...records]), ...strings]);
-}
-
-function findTableRecordOffset(font: Buffer, tag: string): number {
-  for (let index = 0; index < font.readUInt16BE(TABLE_COUNT_OFFSET); index++) {
-    const offset = TABLE_DIRECTORY_OFFSET + index * TABLE_RECORD_SIZE;
-    if (font.toString('ascii', offset, offset + 4) === tag) return offset;
-  }
-  throw new Error(`The font has no "${tag}" table`);
 }
 
 /**
