@@ -1,0 +1,70 @@
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer, type AudioStatus } from 'expo-audio';
+import type { AudioChannel, AudioOutput } from './types';
+
+interface Playback {
+  hasStarted: boolean;
+  onEnd?(): void;
+}
+
+/** Keeps one player per channel and replaces its source: Android goes silent after about 40 players. */
+export function createExpoAudioOutput(): AudioOutput {
+  const players = new Map<AudioChannel, AudioPlayer>();
+  const playbacks = new Map<AudioChannel, Playback>();
+  const interruptionListeners = new Set<() => void>();
+
+  void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix', shouldPlayInBackground: false });
+
+  function getPlayer(channel: AudioChannel): AudioPlayer {
+    let player = players.get(channel);
+    if (!player) {
+      // Deactivating the session after each clip would cut off the system voice.
+      player = createAudioPlayer(null, { keepAudioSessionActive: true });
+      player.addListener('playbackStatusUpdate', (status) => handleStatus(channel, status));
+      players.set(channel, player);
+    }
+    return player;
+  }
+
+  function stop(channel: AudioChannel): void {
+    if (playbacks.delete(channel)) getPlayer(channel).pause();
+  }
+
+  /** expo-audio has no interruption event: an interruption is a started player that stops short of its end by itself. */
+  function handleStatus(channel: AudioChannel, status: AudioStatus): void {
+    const playback = playbacks.get(channel);
+    if (!playback) return;
+    const isAtEnd = status.didJustFinish || (status.duration > 0 && status.currentTime >= status.duration);
+
+    if (status.didJustFinish && channel !== 'focus') {
+      playbacks.delete(channel);
+      playback.onEnd?.();
+    } else if (status.playing) {
+      playback.hasStarted = true;
+    } else if (
+      playback.hasStarted &&
+      status.isLoaded &&
+      !status.isBuffering &&
+      !isAtEnd &&
+      !getPlayer(channel).playing
+    ) {
+      // Unless it is paused, the player resumes by itself after the interruption.
+      stop(channel);
+      interruptionListeners.forEach((listener) => listener());
+    }
+  }
+
+  return {
+    stop,
+    play(channel, source, onEnd) {
+      const player = getPlayer(channel);
+      playbacks.set(channel, { hasStarted: false, onEnd });
+      player.replace(source);
+      player.loop = channel === 'focus';
+      player.play();
+    },
+    addInterruptionListener(listener) {
+      interruptionListeners.add(listener);
+      return () => void interruptionListeners.delete(listener);
+    },
+  };
+}
