@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { ALL_SPECIES } from '../../store/catalog/catalog';
+import { useViewport } from '../hooks/useViewport';
+import { BOTTOM_CLEARANCE, colors, radii, spacing, targets } from '../theme';
+import { CollectionSlot } from './CollectionSlot';
+
+const RIM_WIDTH = 5;
+const MARGIN = 6;
+const SLOT_GAP = 6;
+
+interface CollectionTrayProps {
+  width: number;
+  /** Scrolls with the slots. */
+  header: ReactElement;
+  onLockedPress(): void;
+}
+
+export function CollectionTray({ width, header, onLockedPress }: CollectionTrayProps): ReactNode {
+  const { insets } = useViewport();
+  const slotsWidth = width - 2 * (MARGIN + RIM_WIDTH + spacing.xs);
+  const columnCount = Math.min(8, Math.floor(slotsWidth / (targets.child + SLOT_GAP)));
+  const slotSize = Math.floor(slotsWidth / columnCount) - SLOT_GAP;
+  return (
+    <FlatList
+      key={columnCount}
+      testID="collection-tray"
+      data={ALL_SPECIES}
+      numColumns={columnCount}
+      keyExtractor={({ id }) => id}
+      initialNumToRender={3}
+      maxToRenderPerBatch={3}
+      windowSize={2}
+      showsVerticalScrollIndicator={false}
+      style={styles.list}
+      contentContainerStyle={{ paddingBottom: insets.bottom + BOTTOM_CLEARANCE }}
+      columnWrapperStyle={[styles.tray, styles.row]}
+      ListHeaderComponent={
+        <>
+          {header}
+          <View style={[styles.tray, styles.top]} />
+        </>
+      }
+      ListFooterComponent={<View style={[styles.tray, styles.bottom]} />}
+      renderItem={({ item }) => <CollectionSlot species={item} size={slotSize} onLockedPress={onLockedPress} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { backgroundColor: colors.surface.paper },
+  tray: {
+    marginHorizontal: MARGIN,
+    borderColor: colors.surface.trayRim,
+    borderLeftWidth: RIM_WIDTH,
+    borderRightWidth: RIM_WIDTH,
+    backgroundColor: colors.surface.tray,
+  },
+  row: { justifyContent: 'center', gap: SLOT_GAP, paddingVertical: spacing.xs },
+  top: { height: 18, borderTopWidth: RIM_WIDTH, borderTopLeftRadius: radii.group, borderTopRightRadius: radii.group },
+  bottom: {
+    height: 18,
+    borderBottomWidth: RIM_WIDTH,
+    borderBottomLeftRadius: radii.group,
+    borderBottomRightRadius: radii.group,
+  },
+});
