@@ -1,0 +1,19 @@
+import { registerApp } from '../registerApp';
+import { createDeviceServices } from '../store/device/createDeviceServices';
+import { createFakeBilling } from './billing.fake';
+import { createAdjustableClock } from './clock';
+import { createDeveloperFrame } from './DeveloperFrame';
+
+const services = createDeviceServices();
+const billing = createFakeBilling({ delayMs: 1000 });
+const clock = createAdjustableClock(services.clock);
+
+registerApp(
+  {
+    ...services,
+    billing,
+    clock,
+    onMissingTranslation: (language, key) => console.warn(`Missing translation: language "${language}", key "${key}"`),
+  },
+  { Wrapper: createDeveloperFrame({ billing, clock }) },
+);
