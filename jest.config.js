@@ -6,6 +6,11 @@ function createPlatformProject(platform) {
     roots: ['<rootDir>/test'],
     testPathIgnorePatterns: ['<rootDir>/test/tooling/'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+    transformIgnorePatterns: [
+      '/node_modules/(?!(phosphor-react-native|react-native|@react-native|expo|@expo|standard-navigation))',
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
     transform: { '\\.(webp|mp3|ttf)$': '<rootDir>/test/support/assetTransformer.js' },
   };
 }
@@ -19,5 +24,6 @@ const toolingProject = {
 
 module.exports = {
   projects: [createPlatformProject('ios'), createPlatformProject('android'), toolingProject],
-  testTimeout: 120_000,
+  // With a cold cache, the first test of a file also transforms the routes.
+  testTimeout: 300_000,
 };
