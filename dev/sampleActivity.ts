@@ -1,12 +1,13 @@
 import { getDayStart, getLocalDate } from '../store/activity/dates';
-import { REPORT_DAY_COUNT } from '../store/activity/reportRules';
 import type { DailyStat } from '../store/activity/tables';
 import type { Species } from '../store/catalog/catalog';
 import type { BeetleProgress } from '../store/progress/progressRules';
 
+const DAY_COUNT = 14;
+
 /** Two weeks of play ending at `now`, with two days off. */
 export function createSampleDailyStats(now: number): DailyStat[] {
-  return Array.from({ length: REPORT_DAY_COUNT }, (_, dayIndex) => dayIndex)
+  return Array.from({ length: DAY_COUNT }, (_, dayIndex) => dayIndex)
     .filter((dayIndex) => dayIndex % 7 !== 4)
     .map((dayIndex) => {
       const intensity = 2 + ((dayIndex * 5 + 3) % 6);
@@ -26,7 +27,7 @@ export function createSampleProgress(speciesList: readonly Species[], now: numbe
   return speciesList.map(({ id }, index) => ({
     speciesId: id,
     seenCount: 1 + ((index * 7) % 9),
-    firstSeenAt: getDayStart(now, -(index % REPORT_DAY_COUNT)),
+    firstSeenAt: getDayStart(now, -(index % DAY_COUNT)),
     isFavourite: index % 4 === 0,
     feedCount: Math.max(0, 16 - index * 2),
     lastFeedDate: null,
