@@ -1,6 +1,6 @@
 import { Image, type ImageProps } from 'expo-image';
 import { memo, type ReactNode } from 'react';
-import { getImageSource, type ImageVariant } from '../../store/catalog/images';
+import { getImageSource, type ImageVariant } from '../../store/catalog/imageSources';
 
 interface BeetleImageProps extends Pick<ImageProps, 'style'> {
   speciesId: string;

@@ -13,20 +13,12 @@ import { Badge } from '../ui/Badge';
 import { IdleCue } from '../ui/IdleCue';
 import { SpringTarget } from '../ui/SpringTarget';
 import { Text } from '../ui/Text';
+import { assignPerches, PERCH_COUNT } from './assignPerches';
 import { EmptyTree } from './EmptyTree';
 
 /** The part of the tree scene below its canopy. */
 export const TREE_SIZE = { width: 390, height: 430 };
 
-/** In rank order, and far enough apart for six beetles at the highest level. */
-const PERCHES = [
-  { x: 200, y: 106 },
-  { x: 74, y: 214 },
-  { x: 318, y: 142 },
-  { x: 198, y: 290 },
-  { x: 322, y: 296 },
-  { x: 78, y: 358 },
-];
 const MAX_TARGET_SIZE = 116;
 
 export const CollectionTree = memo(function CollectionTree({ scale }: { scale: number }): ReactNode {
@@ -34,15 +26,16 @@ export const CollectionTree = memo(function CollectionTree({ scale }: { scale: n
   const speciesList = listAvailableSpecies(useIsUnlocked());
   const residents = useStore(
     progress.table,
-    useShallow((rows) => rankBySizeLevel(speciesList, rows).slice(0, PERCHES.length)),
+    useShallow((rows) => rankBySizeLevel(speciesList, rows).slice(0, PERCH_COUNT)),
   );
+  const perches = assignPerches(residents);
   return (
     <View style={styles.frame}>
       <Artboard size={TREE_SIZE} scale={scale}>
         <SceneryLayer name="scene-collection-tree" x={195} y={184} width={391} />
         <SceneryLayer name="leaf-backlit" x={334} y={290} width={104} rotate={48} />
         {residents.map(({ id }, index) => (
-          <Layer key={id} {...PERCHES[index]} width={MAX_TARGET_SIZE}>
+          <Layer key={id} {...perches[index]} width={MAX_TARGET_SIZE}>
             <Resident speciesId={id} scale={scale} hasIdleCue={index === 0} />
           </Layer>
         ))}
@@ -64,7 +57,7 @@ function Resident({
   const { t, getSpeciesText } = useLocale();
   const navigator = useNavigator();
   const level = useBeetleProgress(speciesId, ({ feedCount }) => calculateSizeLevel(feedCount));
-  const size = 60 + 18 * level;
+  const size = 60 + 16 * level;
   const targetSize = Math.max(targets.child, Math.min(size, MAX_TARGET_SIZE) * scale);
   return (
     <SpringTarget

@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
   area: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
   card: {
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.lg,
     padding: spacing.lg,
     borderRadius: radii.flashcard,
     backgroundColor: colors.surface.paper,

@@ -78,7 +78,7 @@ function FeedButton({
           <Scenery name="plate" width={size * 0.8} style={styles.plate} />
           <Scenery
             name={`food-${species.foodType}`}
-            width={size * 0.56}
+            width={size * 0.6}
             style={[styles.food, isFull && styles.dimmed]}
           />
           {isFull ? (
@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
   panel: { alignItems: 'center', gap: spacing.sm },
   name: { minHeight: 54, marginBottom: spacing.xs, justifyContent: 'center' },
   buttons: { flexDirection: 'row' },
-  plate: { position: 'absolute', bottom: 2 },
-  food: { marginBottom: spacing.md },
+  plate: { position: 'absolute', bottom: 10 },
+  food: { marginBottom: spacing.xs },
   dimmed: { opacity: 0.45 },
 });

@@ -12,7 +12,7 @@ import { DetailSections } from './DetailSections';
 import { Stage, type Feed } from './Stage';
 
 /** The action panel, and enough of the next section to show that the screen scrolls. */
-const PANEL_HEIGHT = 316;
+const PANEL_HEIGHT = 300;
 const MIN_STAGE_HEIGHT = 270;
 const MIN_COLUMN_WIDTH = 320;
 

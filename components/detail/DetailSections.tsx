@@ -113,7 +113,7 @@ function SectionTitle({
 const styles = StyleSheet.create({
   edge: { height: 36, marginBottom: -1 },
   content: { alignItems: 'center', paddingBottom: spacing.sm },
-  scrollHint: { marginTop: -spacing.lg, marginBottom: spacing.md },
+  scrollHint: { marginTop: -spacing.lg, marginBottom: spacing.xxl },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, zIndex: 1 },
   title: { flex: 1 },
   scientificName: { alignItems: 'center', paddingTop: spacing.xl },

@@ -98,7 +98,7 @@ export function SizeRuler({ species: { id, sizeMm }, width }: { species: Species
             </Text>
           </View>
         </Layer>
-        <Layer x={292} y={rulerY + 117} width={132} height={64}>
+        <Layer x={306} y={rulerY + 117} width={160} height={64}>
           <View style={styles.sleeve} />
         </Layer>
         <SceneryLayer name="child-hand" x={126} y={rulerY + 128} width={HAND_WIDTH} rotate={-90} />

@@ -6,7 +6,7 @@ import { useLocale } from '../hooks/useAppStore';
 import { useViewport } from '../hooks/useViewport';
 import { Canopy } from '../scenery/Canopy';
 import { HEADER_HEIGHT } from '../theme';
-import { Header, HeaderTitle } from '../ui/Header';
+import { Header, HEADER_BUTTON_SPAN, HeaderTitle } from '../ui/Header';
 import { HomeButton } from '../ui/HomeButton';
 import { CategoryFilter, FILTER_HEIGHT } from './CategoryFilter';
 
@@ -18,9 +18,10 @@ interface EncyclopediaHeaderProps {
 /** One filter applies at a time, since a young child cannot tell why two would empty the grid. */
 export function EncyclopediaHeader({ filter, onChange }: EncyclopediaHeaderProps): ReactNode {
   const { t } = useLocale();
-  const { insets, isLandscape } = useViewport();
+  const { contentWidth, insets, isLandscape } = useViewport();
   const categoryFilter = (
     <CategoryFilter
+      width={isLandscape ? contentWidth - 2 * HEADER_BUTTON_SPAN : contentWidth}
       selected={filter.isFavouritesOnly ? undefined : filter.category}
       onSelect={(category) => onChange({ ...NO_FILTER, category })}
     />
@@ -30,11 +31,7 @@ export function EncyclopediaHeader({ filter, onChange }: EncyclopediaHeaderProps
       <Canopy height={insets.top + HEADER_HEIGHT + (isLandscape ? 0 : FILTER_HEIGHT)} />
       <Header>
         <HomeButton />
-        {isLandscape ? (
-          <View style={styles.inlineFilter}>{categoryFilter}</View>
-        ) : (
-          <HeaderTitle>{t('home.encyclopedia')}</HeaderTitle>
-        )}
+        {isLandscape ? categoryFilter : <HeaderTitle>{t('home.encyclopedia')}</HeaderTitle>}
         <HeartButton
           label={t('encyclopedia.favourites')}
           isChecked={filter.isFavouritesOnly}
@@ -48,5 +45,4 @@ export function EncyclopediaHeader({ filter, onChange }: EncyclopediaHeaderProps
 
 const styles = StyleSheet.create({
   header: { zIndex: 1 },
-  inlineFilter: { flex: 1 },
 });

@@ -94,7 +94,7 @@ function Equation({ question: { left, right }, digits }: { question: GateQuestio
 }
 
 const styles = StyleSheet.create({
-  layout: { flexGrow: 1, justifyContent: 'center', alignItems: 'center', gap: spacing.lg },
+  layout: { flexGrow: 1, justifyContent: 'center', alignItems: 'center', gap: spacing.md },
   wideLayout: { flexDirection: 'row' },
   half: { flex: 1 },
   prompt: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', gap: spacing.xs },

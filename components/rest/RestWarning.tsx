@@ -8,10 +8,12 @@ import { colors, radii, spacing } from '../theme';
 import { Keyframes } from '../ui/Keyframes';
 import { Text } from '../ui/Text';
 
+const MAX_WIDTH = 480;
+
 /** A passing banner at the start of the last minute. Play continues under it. */
 export function RestWarning(): ReactNode {
   const { t } = useLocale();
-  const { insets } = useViewport();
+  const { contentWidth, insets } = useViewport();
   const isWarning = useStore(useAppStore().timer.state, (state) => state.isWarning);
   if (!isWarning) return null;
   return (
@@ -19,7 +21,7 @@ export function RestWarning(): ReactNode {
       durationMs={400}
       opacity={[0, 1]}
       translateY={[-24, 0]}
-      style={[styles.banner, { top: insets.top + spacing.sm }]}
+      style={[styles.banner, { top: insets.top + spacing.xs, width: Math.min(MAX_WIDTH, contentWidth - spacing.lg) }]}
     >
       <Scenery name="moon" width={40} />
       <Text variant="title" size={24} color={colors.night.title} fit={{ width: 190, lineCount: 2 }}>
@@ -33,7 +35,8 @@ const styles = StyleSheet.create({
   banner: {
     position: 'absolute',
     alignSelf: 'center',
-    height: 70,
+    height: 74,
+    justifyContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

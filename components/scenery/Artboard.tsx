@@ -1,7 +1,7 @@
 import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SceneryKey } from '../../assets/images/scenery';
-import type { ImageVariant } from '../../store/catalog/images';
+import type { ImageVariant } from '../../store/catalog/imageSources';
 import { BeetleImage } from '../beetle/BeetleImage';
 import { Direction } from '../ui/Direction';
 import { Scenery } from './Scenery';

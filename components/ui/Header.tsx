@@ -4,6 +4,9 @@ import { useViewport } from '../hooks/useViewport';
 import { colors, HEADER_HEIGHT, spacing, targets } from '../theme';
 import { Text } from './Text';
 
+/** The width that a button takes at either end of the header, with its margins. */
+export const HEADER_BUTTON_SPAN = spacing.lg + targets.child + spacing.sm;
+
 /** The row of controls at the top of a child screen. Taps between the controls pass through. */
 export function Header({ children }: PropsWithChildren): ReactNode {
   const { insets } = useViewport();
@@ -15,7 +18,7 @@ export function Header({ children }: PropsWithChildren): ReactNode {
 /** A title that fits between two header buttons. */
 export function HeaderTitle({ children }: { children: string }): ReactNode {
   const { contentWidth } = useViewport();
-  const width = contentWidth - 2 * (spacing.lg + targets.child + spacing.sm);
+  const width = contentWidth - 2 * HEADER_BUTTON_SPAN;
   return (
     <Text
       variant="title"

@@ -1,6 +1,8 @@
 const MIN_FONT_SIZE = 12;
 /** Text shrinks to this fraction of its size before it wraps. */
 const SINGLE_LINE_SCALE = 0.75;
+/** Small text wraps instead of shrinking below this, so that neighbouring labels look alike. */
+const COMFORTABLE_FONT_SIZE = 17;
 
 const FULL_WIDTH_PATTERN = /[\u2E80-\uD7FF\uFF00-\uFFEF]/;
 /** A full-width character, or a word with the space or hyphen that follows it. A line can break after either. */
@@ -15,10 +17,11 @@ export interface TextBox {
 export function fitFontSize(text: string, maxSize: number, { width, lineCount }: TextBox): number {
   const singleLineSize = Math.floor(width / estimateWidth(text));
   if (singleLineSize >= maxSize) return maxSize;
-  if (singleLineSize >= maxSize * SINGLE_LINE_SCALE) return singleLineSize;
+  const wrapSize = Math.min(maxSize, Math.max(maxSize * SINGLE_LINE_SCALE, COMFORTABLE_FONT_SIZE));
+  if (singleLineSize >= wrapSize) return singleLineSize;
 
   const segments = text.match(SEGMENT_PATTERN) ?? [];
-  let size = Math.floor(maxSize * SINGLE_LINE_SCALE);
+  let size = Math.floor(wrapSize);
   while (size > MIN_FONT_SIZE && countLines(segments, width / size) > lineCount) size--;
   return Math.max(size, MIN_FONT_SIZE);
 }

@@ -1,7 +1,4 @@
-import { largeImages, silhouetteImages, thumbnailImages } from '../../assets/images';
 import metadataById from '../../assets/images/metadata.json';
-
-export type ImageVariant = 'large' | 'thumbnail' | 'silhouette';
 
 export interface ImageMetadata {
   view: 'top' | 'side';
@@ -10,12 +7,6 @@ export interface ImageMetadata {
   /** The two ends of the same body along its length, which is diagonal in some images. */
   bodyAxis: Record<'head' | 'tail', { x: number; y: number }>;
   silhouetteGroupId: string;
-}
-
-const IMAGES_BY_VARIANT = { large: largeImages, thumbnail: thumbnailImages, silhouette: silhouetteImages };
-
-export function getImageSource(speciesId: string, variant: ImageVariant): number {
-  return IMAGES_BY_VARIANT[variant][speciesId];
 }
 
 export function getImageMetadata(speciesId: string): ImageMetadata {
