@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand';
 import type { KeyValueStorage } from '../services';
-import { readWithRetry } from './readWithRetry';
+import { readWithRetry, writeWithTimeout } from './timedStorage';
 
 export interface TableDefinition<Data> {
   name: string;
@@ -26,7 +26,12 @@ export interface Database {
   retryFailedWrites(): void;
 }
 
-const envelopeSchema = v.pipe(v.string(), v.parseJson(), v.object({ version: v.number(), data: v.unknown() }));
+/** `data` is optional, so that a newer version is recognised whatever else it stores. */
+const envelopeSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({ version: v.number(), data: v.optional(v.unknown()) }),
+);
 
 export function getTableKey(tableName: string): string {
   return `beetleGrove/${tableName}`;
@@ -121,6 +126,6 @@ async function readTable<Data>(
     const data = v.safeParse(schema, envelope.output.data);
     if (data.success) return data.output;
   }
-  await storage.setItem(getBackupKey(name), text);
+  await writeWithTimeout(storage, getBackupKey(name), text);
   return emptyData;
 }
