@@ -35,6 +35,11 @@ export interface Purchase {
 export function createPurchase({ billing, clock }: Services, device: Device, entitlement: Entitlement): Purchase {
   const state = createStore<PurchaseState>(() => ({ status: 'loading' }));
 
+  // An approval ends the wait, which would otherwise be shown again after a refund.
+  entitlement.table.subscribe(({ isUnlocked }) => {
+    if (isUnlocked && state.getState().status === 'pending') state.setState({ status: 'ready' });
+  });
+
   function isBusy(): boolean {
     const { status } = state.getState();
     return status === 'purchasing' || status === 'restoring';

@@ -11,7 +11,16 @@ import {
   type Purchase,
 } from 'expo-iap';
 import { Platform } from 'react-native';
-import type { Billing, BillingFailure, BuyOutcome, ProductResult } from './types';
+import {
+  UNLOCK_PRODUCT_ID,
+  type Billing,
+  type BillingFailure,
+  type BuyOutcome,
+  type ProductResult,
+  type PurchaseEvent,
+} from './types';
+
+type SheetOutcome = BuyOutcome | 'alreadyOwned';
 
 /** Both stores report an offline product query only as `QueryProduct`. */
 const OFFLINE_CODES: readonly unknown[] = [
@@ -23,6 +32,7 @@ const OFFLINE_CODES: readonly unknown[] = [
 /** StoreKit and Play Billing. Transactions are held in memory only, until they are acknowledged. */
 export function createExpoIapBilling(): Billing {
   const unacknowledgedPurchases = new Map<string, Purchase>();
+  const listeners = new Set<(event: PurchaseEvent) => void>();
 
   function rememberPurchase(purchase: Purchase): void {
     const isAcknowledged = 'isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid;
@@ -30,10 +40,17 @@ export function createExpoIapBilling(): Billing {
   }
 
   async function listOwnedProductIds(): Promise<string[]> {
-    await connectToStore();
-    const purchases = (await getAvailablePurchases()).filter(isOwned);
-    purchases.forEach(rememberPurchase);
-    return purchases.map(({ productId }) => productId);
+    const purchases = await listPurchases();
+    const ownedPurchases = purchases.filter(isOwned);
+    const ownedProductIds = ownedPurchases.map(({ productId }) => productId);
+    ownedPurchases.forEach(rememberPurchase);
+
+    // expo-iap emits no event for a refund, so it is read from the history. A later purchase supersedes it.
+    for (const { productId } of purchases.filter(isRevoked)) {
+      if (!ownedProductIds.includes(productId))
+        listeners.forEach((listener) => listener({ productId, state: 'revoked' }));
+    }
+    return ownedProductIds;
   }
 
   return {
@@ -42,15 +59,20 @@ export function createExpoIapBilling(): Billing {
     async buy(productId) {
       // Play Billing sells only a product that it has fetched.
       const product = await getProduct(productId);
-      return product.outcome === 'available' ? openPaymentSheet(productId) : product.outcome;
+      if (product.outcome !== 'available') return product.outcome;
+      const outcome = await openPaymentSheet(productId);
+      if (outcome !== 'alreadyOwned') return outcome;
+      // Play Billing also reports a product that still awaits payment as already owned.
+      return (await hasPendingPurchase(productId)) ? 'pending' : 'purchased';
     },
     async restore() {
+      // Offline, StoreKit's sync rejects without an error code and Play Billing answers from its cache.
+      if ((await getProduct(UNLOCK_PRODUCT_ID)).outcome === 'offline') return { outcome: 'offline' };
       try {
-        await connectToStore();
         await restorePurchases();
         return { outcome: 'restored', productIds: await listOwnedProductIds() };
-      } catch (error) {
-        return { outcome: toFailure(error) };
+      } catch {
+        return { outcome: 'failed' };
       }
     },
     async acknowledgePurchase(productId) {
@@ -62,19 +84,16 @@ export function createExpoIapBilling(): Billing {
       unacknowledgedPurchases.delete(productId);
     },
     addPurchaseListener(listener) {
-      // A refund has the id of the transaction that it revokes, so it must not be dropped as a duplicate.
-      const options = { dedupeTransactionIOS: false };
+      listeners.add(listener);
       const subscription = purchaseUpdatedListener((purchase) => {
-        if (isRevoked(purchase)) {
-          listener({ productId: purchase.productId, state: 'revoked' });
-          // StoreKit redelivers an unfinished revocation at each launch, which would relock a later purchase.
-          finishTransaction({ purchase, isConsumable: false }).catch(() => undefined);
-        } else if (isOwned(purchase)) {
-          rememberPurchase(purchase);
-          listener({ productId: purchase.productId, state: 'purchased' });
-        }
-      }, options);
-      return () => subscription.remove();
+        if (!isOwned(purchase)) return;
+        rememberPurchase(purchase);
+        listener({ productId: purchase.productId, state: 'purchased' });
+      });
+      return () => {
+        listeners.delete(listener);
+        subscription.remove();
+      };
     },
   };
 }
@@ -82,6 +101,17 @@ export function createExpoIapBilling(): Billing {
 /** Returns at once when connected, and reconnects after Play Billing drops the connection. */
 async function connectToStore(): Promise<void> {
   if (!(await initConnection())) throw new Error('initConnection returned false');
+}
+
+/** Includes pending purchases on Android, and refunded ones on iOS. */
+async function listPurchases(): Promise<Purchase[]> {
+  await connectToStore();
+  return getAvailablePurchases({ onlyIncludeActiveItemsIOS: false });
+}
+
+async function hasPendingPurchase(productId: string): Promise<boolean> {
+  const purchases = await listPurchases().catch((): Purchase[] => []);
+  return purchases.some((purchase) => purchase.productId === productId && purchase.purchaseState === 'pending');
 }
 
 async function getProduct(productId: string): Promise<ProductResult> {
@@ -94,8 +124,8 @@ async function getProduct(productId: string): Promise<ProductResult> {
   }
 }
 
-/** The result arrives through the listeners. `requestPurchase` itself only rejects. */
-function openPaymentSheet(productId: string): Promise<BuyOutcome> {
+/** The result arrives through the listeners, or as a rejection of `requestPurchase`. */
+function openPaymentSheet(productId: string): Promise<SheetOutcome> {
   return new Promise((resolve) => {
     const subscriptions = [
       purchaseUpdatedListener(
@@ -103,18 +133,19 @@ function openPaymentSheet(productId: string): Promise<BuyOutcome> {
           if (purchase.productId !== productId || isRevoked(purchase)) return;
           finishRequest(isOwned(purchase) ? 'purchased' : 'pending');
         },
+        // Buying an owned product again returns its first transaction, which must not be dropped as a duplicate.
         { dedupeTransactionIOS: false },
       ),
-      purchaseErrorListener((error) => finishRequest(toBuyOutcome(error))),
+      purchaseErrorListener((error) => finishRequest(toSheetOutcome(error))),
     ];
 
-    function finishRequest(outcome: BuyOutcome): void {
+    function finishRequest(outcome: SheetOutcome): void {
       subscriptions.forEach((subscription) => subscription.remove());
       resolve(outcome);
     }
 
     requestPurchase({ type: 'in-app', request: { apple: { sku: productId }, google: { skus: [productId] } } }).catch(
-      (error: unknown) => finishRequest(toBuyOutcome(error)),
+      (error: unknown) => finishRequest(toSheetOutcome(error)),
     );
   });
 }
@@ -137,8 +168,8 @@ function toFailure(error: unknown): BillingFailure {
   return OFFLINE_CODES.includes(code) ? 'offline' : 'failed';
 }
 
-function toBuyOutcome(error: unknown): BuyOutcome {
+function toSheetOutcome(error: unknown): SheetOutcome {
   const code = getErrorCode(error);
-  if (code === ErrorCode.AlreadyOwned) return 'purchased';
+  if (code === ErrorCode.AlreadyOwned) return 'alreadyOwned';
   return code === ErrorCode.DeferredPayment || code === ErrorCode.Pending ? 'pending' : toFailure(error);
 }

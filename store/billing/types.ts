@@ -19,7 +19,7 @@ export interface Billing {
   buy(productId: string): Promise<BuyOutcome>;
   /** Can prompt for sign-in. */
   restore(): Promise<RestoreResult>;
-  /** Never prompts. Omits pending purchases. */
+  /** Never prompts. Omits pending purchases. A refund that it finds goes to the purchase listeners. */
   listOwnedProductIds(): Promise<readonly string[]>;
   /** Tells the store that the product was delivered. Does nothing if the store already knows. */
   acknowledgePurchase(productId: string): Promise<void>;
