@@ -57,6 +57,8 @@ export function createExpoAudioOutput(): AudioOutput {
     stop,
     play(channel, source, onEnd) {
       const player = getPlayer(channel);
+      // On iOS a player that is playing during `replace` restarts once loaded, even if it has been paused since.
+      stop(channel);
       playbacks.set(channel, { hasStarted: false, onEnd });
       player.replace(source);
       player.loop = channel === 'focus';

@@ -24,6 +24,7 @@ export function playUtterance(
   const endTimeout = setTimeout(finishUtterance, UTTERANCE_TIMEOUT_MS);
   let startTimeout: ReturnType<typeof setTimeout> | undefined;
   let activeOutput: 'clip' | 'systemVoice' | 'none' = 'none';
+  let hasVoiceStarted = false;
 
   function stopUtterance(): void {
     clearTimeout(startTimeout);
@@ -39,19 +40,28 @@ export function playUtterance(
   }
 
   function playClip(): void {
+    clearTimeout(startTimeout);
     if (activeOutput === 'systemVoice') systemVoice.stop();
     activeOutput = 'clip';
     audio.play('voice', clips[clipKey], finishUtterance);
   }
 
+  function handleVoiceStart(): void {
+    hasVoiceStarted = true;
+    clearTimeout(startTimeout);
+  }
+
+  function handleVoiceEnd(): void {
+    // iOS also reports an end after a stop.
+    if (activeOutput !== 'systemVoice') return;
+    if (hasVoiceStarted) finishUtterance();
+    else playClip();
+  }
+
   if (voice && !recordedClipKeys.includes(clipKey)) {
     activeOutput = 'systemVoice';
     startTimeout = setTimeout(playClip, VOICE_START_TIMEOUT_MS);
-    systemVoice.speak(getClipText(clipKey, locale), voice, {
-      onStart: () => clearTimeout(startTimeout),
-      // iOS also reports an end after a stop.
-      onEnd: () => activeOutput === 'systemVoice' && finishUtterance(),
-    });
+    systemVoice.speak(getClipText(clipKey, locale), voice, { onStart: handleVoiceStart, onEnd: handleVoiceEnd });
   } else {
     playClip();
   }
