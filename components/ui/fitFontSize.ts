@@ -23,7 +23,7 @@ export function fitFontSize(text: string, maxSize: number, { width, lineCount }:
   const segments = text.match(SEGMENT_PATTERN) ?? [];
   let size = Math.floor(wrapSize);
   while (size > MIN_FONT_SIZE && countLines(segments, width / size) > lineCount) size--;
-  return Math.max(size, MIN_FONT_SIZE);
+  return Math.min(maxSize, Math.max(size, MIN_FONT_SIZE));
 }
 
 /** `Infinity` when one segment is wider than a line. `lineWidth` is in ems. */
