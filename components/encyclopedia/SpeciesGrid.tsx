@@ -6,6 +6,7 @@ import { useViewport } from '../hooks/useViewport';
 import { BOTTOM_CLEARANCE, spacing } from '../theme';
 import { MAX_CHILD_FONT_SCALE } from '../ui/Text';
 import { SpeciesTile } from './SpeciesTile';
+import { useScrollAnchor } from './useScrollAnchor';
 
 const MIN_COLUMN_WIDTH = 176;
 const NAME_HEIGHT = 48;
@@ -25,11 +26,13 @@ export const SpeciesGrid = memo(function SpeciesGrid({ speciesList, onLockedPres
   const rowHeight = Math.round(
     sliceSize * SLICE_ASPECT_RATIO + NAME_HEIGHT * Math.min(fontScale, MAX_CHILD_FONT_SCALE),
   );
+  const scrollAnchor = useScrollAnchor<Species>(columnCount, rowHeight);
 
   return (
     <FlatList
       // FlatList cannot change its column count while mounted.
       key={columnCount}
+      {...scrollAnchor}
       testID="species-grid"
       data={speciesList}
       numColumns={columnCount}
