@@ -7,36 +7,37 @@ import { carvePunctures, carveSuture, carveWrinkles } from '../surface/relief';
 
 const green = createMetallicMaterial('#78cc58', '#24a070', '#5c3ca0');
 const purple = createMetallicMaterial('#c868b0', '#7844a8', '#285888');
-const bronze = { ...createMetallicMaterial('#a07c44', '#5c5030', '#242c28'), metalness: 0.7, gloss: 0.9 };
+const bronze = { ...createMetallicMaterial('#98a044', '#4c6c34', '#243428'), metalness: 0.7, gloss: 0.9 };
 
 // prettier-ignore
 const mandibleArch: Tube['path'] = [
-  [40, -226, 14, 28], [50, -274, 112, 25], [64, -368, 216, 21], [78, -504, 262, 18], [82, -640, 230, 15],
-  [74, -740, 150, 13], [60, -784, 76, 11],
+  [52, -250, 26, 35], [66, -296, 112, 32], [88, -376, 196, 28], [108, -488, 228, 25], [112, -596, 196, 22],
+  [100, -672, 122, 18], [82, -702, 50, 15],
 ];
 
 const denticles = sampleSpline(mandibleArch, { spacing: 1 })
-  .filter(([, y], index) => y < -330 && index % 32 === 0)
+  .filter(([, y], index) => y < -370 && index % 46 === 0)
   .map(([x, y, z, radius]): Tube => ({
     path: [
-      [x, y, z, radius * 0.55],
-      [x - radius * 0.2, y + 8, z - radius - 17, 2.6],
+      [x, y, z, radius * 0.62],
+      [x - radius * 0.2, y + 8, z - radius - 21, 3.5],
     ],
   }));
 
-/** Darwin's stag: thin arched saw-edged mandibles over two tusks, a green and purple pronotum and very long forelegs. */
+/** Darwin's stag: long arched saw-edged mandibles over two tusks, a green and purple pronotum and very long forelegs. */
 // prettier-ignore
 export const chiasognathusGrantii: Species = {
   speciesId: 'chiasognathus-grantii',
-  view: { azimuth: 52, elevation: 17, roll: 10, lightRoll: 38 },
-  frameCoverage: 0.96,
+  view: { azimuth: 58, elevation: 24, roll: 10, lightRoll: 36 },
+  frameCoverage: 0.97,
+  pitch: 24,
   elytra: {
-    outline: [[0, -36], [84, -28], [144, 0], [166, 64], [168, 190], [142, 310], [82, 392], [0, 420]],
-    height: 134,
+    outline: [[0, -36], [92, -28], [160, 0], [188, 64], [192, 190], [162, 310], [94, 396], [0, 426]],
+    height: 164,
     depth: 30,
     rim: 5,
     bumps: [[122, 44, 30, 38, 10]],
-    material: { ...createGlossyMaterial('#ac5022', '#481c12'), roughness: 0.11 },
+    material: { ...createGlossyMaterial('#c05820', '#521c12'), roughness: 0.11 },
     markings: [[maskMargin(1, { feather: 5 }), green], [maskMidline(2, { feather: 8 }), bronze]],
     relief: [carveSuture(), carvePunctures(5, 0.12), carveWrinkles(14, 0.15)],
   },
@@ -46,7 +47,7 @@ export const chiasognathusGrantii: Species = {
       [0, -176], [40, -176], [70, -182, 'corner'], [112, -130], [146, -76], [184, -38, 'corner'], [148, -30, 'corner'],
       [152, 4, 'corner'], [76, 2], [0, 12],
     ],
-    height: 116,
+    height: 138,
     depth: 50,
     rim: 5,
     bumps: [[108, -54, 20, 24, -9]],
@@ -55,45 +56,44 @@ export const chiasognathusGrantii: Species = {
     relief: [carvePunctures(6, 0.16)],
   },
   head: {
-    outline: [[0, -240], [36, -242], [72, -246, 'corner'], [76, -206], [68, -170], [44, -144], [0, -138]],
-    height: 54,
-    depth: 36,
+    outline: [[0, -276], [44, -278], [88, -280, 'corner'], [94, -226], [84, -176], [52, -144], [0, -138]],
+    height: 66,
+    depth: 46,
     rim: 3,
     material: green,
-    markings: [[maskGradient('y', -200, -260), purple]],
     relief: [carvePunctures(7, 0.3)],
   },
   mandibles: {
-    outline: [[18, -216, 'corner'], [60, -216, 'corner'], [60, -254], [22, -254]],
+    outline: [[24, -240, 'corner'], [76, -240, 'corner'], [76, -284], [28, -284]],
     height: 22,
     horns: [
       { path: mandibleArch },
       // The hooked tip, then the tusk.
-      { path: [[60, -784, 76, 11], [56, -784, 42, 9], [50, -750, 26, 3]] },
-      { path: [[42, -236, 0, 21], [46, -300, 12, 16], [44, -370, 18, 10], [38, -436, 38, 3]] },
+      { path: [[82, -702, 50, 15], [76, -696, 14, 12], [68, -656, -2, 4]] },
+      { path: [[54, -262, -10, 27], [72, -330, -38, 20], [90, -404, -52, 13], [102, -476, -40, 4]] },
       ...denticles,
     ],
-    fillet: 7,
-    material: { ...createGlossyMaterial('#763820', '#24100e'), gloss: 1.2 },
-    markings: [[maskGradient('y', -520, -280), bronze], [maskGradient('y', -330, -220), green]],
+    fillet: 9,
+    material: { ...createGlossyMaterial('#9c4820', '#34140e'), gloss: 1.2 },
+    markings: [[maskGradient('y', -310, -250), green]],
   },
-  eye: { position: [68, -204, 16, 20] },
+  eye: { position: [84, -222, 18, 27] },
   antenna: {
     kind: 'lamellate',
-    path: [[66, -230, 0], [140, -290, -70], [158, -334, -96], [164, -390, -108]],
-    radius: 6.5,
-    material: createGlossyMaterial('#482820', '#180c0c'),
+    path: [[76, -250, -20], [130, -296, -104], [140, -336, -136], [140, -390, -156]],
+    radius: 8.5,
+    material: createGlossyMaterial('#8c4420', '#30140c'),
   },
   legs: {
-    front: [[56, -84, -44], [210, -200, -110], [250, -430, -214], [270, -590, -236]],
-    middle: [[66, 50, -56], [240, 30, -60], [280, 20, -200], [380, -40, -230]],
-    hind: [[66, 160, -56], [220, 246, -60], [240, 330, -196], [268, 440, -230]],
+    front: [[60, -84, -44], [230, -110, -100], [270, -280, -262], [290, -420, -320]],
+    middle: [[70, 50, -56], [250, 50, -110], [280, 30, -256], [360, -30, -320]],
+    hind: [[70, 160, -56], [236, 250, -150], [250, 340, -266], [266, 430, -320]],
     farSide: {
-      front: [[50, -84, -44], [80, -220, -140], [90, -450, -216], [100, -610, -236]],
-      middle: [[40, 50, -56], [70, 170, -124], [40, 120, -222], [10, 10, -246]],
-      hind: [[40, 190, -56], [80, 360, -110], [50, 350, -220], [0, 380, -250]],
+      front: [[50, -84, -44], [90, -170, -140], [90, -330, -266], [100, -470, -320]],
+      middle: [[40, 50, -56], [80, 40, -170], [70, 0, -270], [70, -100, -320]],
+      hind: [[40, 190, -56], [50, 340, -200], [10, 340, -292], [0, 290, -324]],
     },
-    radius: 23,
+    radius: 32,
     toothCounts: [6, 3, 2],
     tarsus: 'slender',
     shapes: { front: { tibia: { curve: [18] } } },

@@ -8,15 +8,15 @@ import { carvePunctures, carveStriae, carveSuture, carveWrinkles } from '../surf
 const copperRed = createMetallicMaterial('#ff6c44', '#e83450', '#7a2468');
 const copperGold = createMetallicMaterial('#ffb034', '#d89420', '#489038');
 const green = createMetallicMaterial('#5cd840', '#10b068', '#087088');
-const mirror = { ...createGlossyMaterial('#2c2638', '#0c0c14'), roughness: 0.05, gloss: 0.8 };
+const mirror = createMetallicMaterial('#84503c', '#54303c', '#243038');
 
 // prettier-ignore
-const mirrorSpot: Outline = [[36, -102], [70, -120], [106, -98], [118, -56], [98, -22], [56, -20], [30, -54]];
-const maskMirrors = maskPatch(mirrorSpot, { feather: 3, irregularity: 4 });
+const mirrorSpot: Outline = [[40, -170, 'corner'], [66, -120], [98, 14, 'corner'], [44, 22, 'corner'], [32, -80]];
+const maskMirrors = maskPatch(mirrorSpot, { feather: 11, irregularity: 6 });
 const carvePronotalPits = carvePunctures(7, 0.45);
 const carveAroundMirrors: Relief = (point) => carvePronotalPits(point) * (1 - maskMirrors(point));
 
-/** Giant jewel beetle: a broad boat with wrinkled copper-red elytra edged in green, and two black mirrors on the pronotum. */
+/** Giant jewel beetle: a broad boat with wrinkled copper-red elytra edged in green, and two long bronze mirrors on the pronotum. */
 // prettier-ignore
 export const euchromaGiganteum: Species = {
   speciesId: 'euchroma-giganteum',

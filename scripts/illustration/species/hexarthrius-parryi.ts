@@ -10,16 +10,17 @@ const orange = { ...createGlossyMaterial('#f09420', '#b85410'), roughness: 0.14,
 
 // prettier-ignore
 const rearPatch: Outline = [
-  [10, 200, 'corner'], [50, 140], [110, 108], [160, 130], [164, 220], [140, 320], [86, 398], [10, 432, 'corner'],
+  [10, 186, 'corner'], [50, 126], [116, 92], [174, 116], [180, 220], [154, 320], [94, 398], [10, 432, 'corner'],
 ];
 
 /** Orange-back stag: black with two orange rear patches, a humped head and thick down-curved forked mandibles. */
 // prettier-ignore
 export const hexarthriusParryi: Species = {
   speciesId: 'hexarthrius-parryi',
-  view: { azimuth: 314, elevation: 58, roll: -4, lightRoll: -24 },
+  view: { azimuth: 188, elevation: 80, roll: 16 },
+  frameCoverage: 0.97,
   elytra: {
-    outline: [[0, -22], [84, -16], [144, 0, 'corner'], [166, 62], [168, 184], [146, 310], [90, 402], [0, 438]],
+    outline: [[0, -22], [90, -16], [154, 0, 'corner'], [180, 62], [184, 184], [160, 310], [98, 402], [0, 438]],
     height: 120,
     rim: 5,
     bumps: [[122, 38, 28, 36, 10]],
@@ -63,11 +64,11 @@ export const hexarthriusParryi: Species = {
     horns: [
       {
         path: [
-          [102, -280, 16, 38], [136, -366, 40, 35], [156, -460, 42, 30], [146, -550, 18, 24], [116, -620, -14, 18],
+          [102, -280, 16, 42], [140, -366, 40, 39], [160, -460, 42, 34], [148, -550, 18, 28], [116, -620, -14, 21],
         ],
       },
       // The two tines of the fork, the main tooth, then the denticles.
-      { path: [[120, -612, -10, 19], [102, -660, -26, 13], [74, -704, -40, 4]] },
+      { path: [[120, -612, -10, 19], [108, -668, -26, 15], [88, -722, -40, 4]] },
       { path: [[118, -616, -10, 18], [80, -638, -16, 12], [38, -648, -22, 4]] },
       { path: [[150, -500, 34, 22], [106, -516, 34, 14], [56, -536, 30, 3]] },
       { path: [[142, -444, 42, 13], [106, -452, 44, 3]] },
@@ -86,10 +87,10 @@ export const hexarthriusParryi: Species = {
     material: polishedBlack,
   },
   legs: {
-    front: [[66, -80, -36], [240, -84, 0], [346, -178, -46], [428, -284, -96]],
-    middle: [[66, 50, -40], [252, 56, 2], [346, 130, -46], [456, 168, -96]],
-    hind: [[66, 160, -40], [244, 240, 2], [288, 370, -46], [356, 470, -96]],
-    radius: 26,
+    front: [[66, -80, -36], [246, -90, -10], [330, -196, -46], [388, -306, -80]],
+    middle: [[66, 50, -40], [264, 56, -10], [340, 150, -46], [430, 216, -80]],
+    hind: [[66, 160, -40], [248, 250, -10], [268, 384, -46], [310, 490, -80]],
+    radius: 28,
     toothCounts: [5, 1, 0],
     tarsus: 'slender',
     material: polishedBlack,

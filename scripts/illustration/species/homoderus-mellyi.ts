@@ -7,16 +7,17 @@ import { carvePunctures, carveSuture } from '../surface/relief';
 
 const ochre = { ...createSatinMaterial('#eca428', '#944c10'), roughness: 0.18, gloss: 0.7 };
 const straw = { ...createGlossyMaterial('#f0b840', '#985818'), roughness: 0.14 };
-const brownBlack = createGlossyMaterial('#30201a', '#100a08');
+const brownBlack = { ...createGlossyMaterial('#30201a', '#100a08'), gloss: 0.35 };
 
 /** Opaque along the upper edge of the crest, which dips at the midline. */
-const maskCrestEdge: Mask = ({ x, z }) => smoothstep(158, 174, z - 26 * smoothstep(0, 120, Math.abs(x)));
+const maskCrestEdge: Mask = ({ x, z }) => smoothstep(152, 166, z - 22 * smoothstep(0, 120, Math.abs(x)));
 
 /** Mask stag: an oversized ochre head with an upright shield, short curved mandibles, black spots and a dark suture. */
 // prettier-ignore
 export const homoderusMellyi: Species = {
   speciesId: 'homoderus-mellyi',
-  view: { azimuth: 28, elevation: 46, lightRoll: 8 },
+  view: { azimuth: 180, elevation: 76, roll: 14 },
+  frameCoverage: 0.96,
   elytra: {
     outline: [[0, -24], [84, -18], [144, 2], [162, 64], [162, 190], [138, 310], [82, 392], [0, 422]],
     height: 112,
@@ -39,7 +40,7 @@ export const homoderusMellyi: Species = {
     relief: [carvePunctures(5, 0.12)],
   },
   head: {
-    outline: [[0, -384], [70, -386], [160, -392, 'corner'], [196, -340], [208, -270], [190, -196], [120, -150], [0, -134]],
+    outline: [[0, -404], [80, -406], [176, -412, 'corner'], [218, -354], [230, -276], [206, -196], [128, -150], [0, -134]],
     height: 92,
     depth: 44,
     squareness: 2.3,
@@ -50,48 +51,43 @@ export const homoderusMellyi: Species = {
         height: 20,
         depth: 34,
         elevation: [[-180, -14], [-90, 8], [20, 0]],
-        origin: [0, -322, 40],
-        pitch: 110,
+        origin: [0, -286, 52],
+        pitch: 62,
       },
     ],
     fillet: 30,
     material: ochre,
     markings: [
       [maskCrestEdge, brownBlack],
-      [maskSpots([[164, -232, 22]], { feather: 2, irregularity: 2 }), brownBlack],
+      [maskSpots([[62, -214, 25], [176, -246, 22]], { feather: 2, irregularity: 2 }), brownBlack],
       [maskMargin(6, { feather: 3 }), brownBlack],
     ],
     relief: [carvePunctures(5, 0.14)],
   },
   mandibles: {
     outline: [
-      [84, -356, 'corner'], [160, -356, 'corner'], [188, -430], [176, -510], [122, -574], [34, -604, 'corner'],
-      [62, -570, 'corner'], [30, -556, 'corner'], [74, -542, 'corner'], [54, -516, 'corner'], [102, -512], [120, -474],
-      [112, -448, 'corner'], [70, -440, 'corner'], [96, -406],
+      [96, -376, 'corner'], [182, -376, 'corner'], [214, -460], [200, -550], [138, -620], [36, -652, 'corner'],
+      [68, -614, 'corner'], [32, -598, 'corner'], [82, -582, 'corner'], [60, -554, 'corner'], [114, -550], [134, -508],
+      [126, -480, 'corner'], [78, -470, 'corner'], [108, -432],
     ],
     height: 36,
     depth: 26,
     squareness: 1.9,
     material: createGlossyMaterial('#d88424', '#70300e'),
-    markings: [[maskGradient('y', -470, -570), brownBlack], [maskMargin(4, { feather: 5 }), brownBlack]],
+    markings: [[maskGradient('y', -510, -620), brownBlack], [maskMargin(4, { feather: 5 }), brownBlack]],
   },
-  eye: { position: [186, -332, 26, 21] },
+  eye: { position: [208, -346, 30, 25] },
   antenna: {
     kind: 'lamellate',
-    path: [[172, -372, -10], [272, -392, 0], [304, -434, 0], [316, -486, 0]],
-    radius: 8,
+    path: [[190, -392, -10], [284, -424, 0], [312, -468, 0], [318, -522, 0]],
+    radius: 9,
     material: brownBlack,
   },
   legs: {
-    front: [[70, -84, -40], [244, -100, -40], [336, -196, -100], [420, -290, -124]],
-    middle: [[70, 50, -50], [232, 66, -40], [316, 130, -100], [404, 190, -124]],
-    hind: [[70, 160, -50], [210, 250, -40], [236, 376, -100], [270, 488, -124]],
-    farSide: {
-      front: [[70, -84, -40], [270, -120, -10], [370, -200, -60], [440, -290, -124]],
-      middle: [[70, 50, -40], [250, 50, 10], [370, 60, -40], [480, 40, -110]],
-      hind: [[70, 160, -40], [220, 240, 10], [330, 310, -40], [440, 370, -100]],
-    },
-    radius: 23,
+    front: [[70, -84, -36], [256, -84, -20], [350, -180, -50], [410, -286, -76]],
+    middle: [[70, 50, -40], [250, 60, -20], [326, 156, -50], [410, 226, -76]],
+    hind: [[70, 160, -40], [228, 250, -20], [250, 380, -50], [290, 480, -76]],
+    radius: 27,
     toothCounts: [4, 1, 0],
     tarsus: 'slender',
     shapes: {

@@ -8,7 +8,7 @@ import { carvePunctures, carveSuture } from '../surface/relief';
 const orange = createGlossyMaterial('#fa9420', '#b8480c');
 const black = { ...createGlossyMaterial('#241816', '#0e0908'), gloss: 0.7 };
 
-const STRIPE_ANGLES = [0.13, 0.42, 0.71, 1, 1.29];
+const STRIPE_ANGLES = [0.1, 0.32, 0.55, 0.8, 1.08];
 
 /** Angle around the long axis of the dome: 0 on the suture and about 1.57 at the margin. */
 function getDomeAngle({ x, z }: SurfacePoint): number {
@@ -17,7 +17,7 @@ function getDomeAngle({ x, z }: SurfacePoint): number {
 
 /** Five stripes per elytron, which taper toward both ends. */
 const maskStripes: Mask = (point) => {
-  const halfWidth = 0.062 * smoothstep(0, 60, point.y) ** 0.5 * smoothstep(590, 530, point.y);
+  const halfWidth = 0.052 * smoothstep(0, 60, point.y) ** 0.5 * smoothstep(590, 530, point.y);
   const distance = Math.min(...STRIPE_ANGLES.map((angle) => Math.abs(getDomeAngle(point) - angle)));
   return smoothstep(0, 0.008, halfWidth - distance);
 };
@@ -26,10 +26,10 @@ const maskStripes: Mask = (point) => {
 // prettier-ignore
 export const leptinotarsaDecemlineata: Species = {
   speciesId: 'leptinotarsa-decemlineata',
-  view: { azimuth: 40, elevation: 66, roll: 12, lightRoll: 10 },
-  frameCoverage: 0.9,
+  view: { azimuth: 180, elevation: 90, roll: 12 },
+  frameCoverage: 0.92,
   elytra: {
-    outline: [[0, -40], [104, -32], [182, -2], [226, 90], [238, 230], [212, 390], [130, 526], [0, 590]],
+    outline: [[0, -40], [108, -32], [192, -2], [242, 90], [256, 230], [228, 390], [140, 526], [0, 590]],
     height: 226,
     rim: 5,
     material: createGlossyMaterial('#ffeaa0', '#dc9c34'),
@@ -71,14 +71,10 @@ export const leptinotarsaDecemlineata: Species = {
   },
   palps: { paths: [[[26, -250, -16], [34, -280, -20], [22, -302, -22]]], radius: 7, material: black },
   legs: {
-    front: [[80, -50, -30], [232, -86, -14], [292, -184, -56], [366, -250, -84]],
-    middle: [[100, 110, -40], [312, 110, -14], [392, 186, -56], [486, 216, -84]],
-    hind: [[100, 250, -40], [308, 366, -14], [350, 482, -56], [410, 566, -84]],
-    farSide: {
-      middle: [[100, 110, -30], [330, 90, 20], [428, 150, -40], [522, 170, -84]],
-      hind: [[100, 250, -30], [336, 330, 20], [416, 434, -40], [492, 506, -84]],
-    },
-    radius: 27,
+    front: [[80, -50, -30], [226, -76, -14], [280, -170, -46], [326, -244, -70]],
+    middle: [[100, 110, -40], [310, 120, -14], [366, 206, -46], [430, 262, -70]],
+    hind: [[100, 250, -40], [296, 380, -14], [312, 490, -46], [348, 576, -70]],
+    radius: 30,
     tarsus: 'padded',
     shapes: {
       front: { tarsusFinish: { material: black } },

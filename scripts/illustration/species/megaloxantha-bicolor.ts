@@ -14,7 +14,7 @@ const ovalSpot: Outline = [[30, 416], [52, 384], [96, 376], [136, 388], [148, 41
 // prettier-ignore
 const pronotalCorner: Outline = [[124, -140, 'corner'], [210, -100, 'corner'], [210, 40, 'corner'], [78, 40, 'corner'], [92, -50]];
 
-/** Two-spot jewel beetle: a very long deep green body, swollen orange pronotal corners and two cream oval spots. */
+/** Two-spot jewel beetle: a very long deep green body, swollen orange pronotal corners and two pale yellow oval spots. */
 // prettier-ignore
 export const megaloxanthaBicolor: Species = {
   speciesId: 'megaloxantha-bicolor',
@@ -32,7 +32,7 @@ export const megaloxanthaBicolor: Species = {
       [scaleMask(maskGradient('y', 300, 0), 0.6), limeGreen],
       [scaleMask(maskMidline(3, { feather: 12 }), 0.6), blueBlack],
       [maskPatch(ovalSpot, { feather: 11, spread: 10 }), blueBlack],
-      [maskPatch(ovalSpot, { feather: 1.2, irregularity: 1.5 }), createGlossyMaterial('#fceab0', '#e0bc68')],
+      [maskPatch(ovalSpot, { feather: 1.2, irregularity: 1.5 }), createGlossyMaterial('#ffe070', '#e0a838')],
     ],
     relief: [carveSuture(), carveStriae({ count: 4, depth: -0.5, width: 0.28 }), carvePunctures(5, 0.14)],
   },

@@ -3,17 +3,18 @@ import { maskGradient, maskMargin, maskMidline } from '../surface/masks';
 import { createGlossyMaterial, createSatinMaterial } from '../surface/material';
 import { carvePunctures, carveSuture } from '../surface/relief';
 
-const redBrown = { ...createSatinMaterial('#96341a', '#3a0f09'), roughness: 0.17 };
-const darkRed = { ...createSatinMaterial('#702616', '#260b08'), roughness: 0.2 };
+const redBrown = { ...createSatinMaterial('#a03814', '#3c0f08'), roughness: 0.17 };
+const darkRed = { ...createSatinMaterial('#7c2812', '#2e0c08'), roughness: 0.2 };
 const darkBrown = createGlossyMaterial('#481a12', '#180807');
 
 /** Saw stag: satin red-brown with a rounded back. Saw-toothed mandibles bow outward and downward like buffalo horns. */
 // prettier-ignore
 export const prosopocoilusInclinatus: Species = {
   speciesId: 'prosopocoilus-inclinatus',
-  view: { azimuth: 42, elevation: 50, roll: -4, lightRoll: 40 },
+  view: { azimuth: 172, elevation: 82, roll: -12 },
+  frameCoverage: 0.97,
   elytra: {
-    outline: [[0, -24], [80, -18], [136, 0, 'corner'], [156, 64], [158, 180], [138, 304], [84, 394], [0, 428]],
+    outline: [[0, -24], [84, -18], [142, 0, 'corner'], [166, 64], [170, 176], [148, 296], [90, 382], [0, 414]],
     height: 124,
     rim: 4.5,
     bumps: [[114, 38, 28, 38, 9]],
@@ -48,38 +49,33 @@ export const prosopocoilusInclinatus: Species = {
   },
   mandibles: {
     outline: [
-      [62, -256, 'corner'], [124, -256, 'corner'], [172, -316], [204, -390], [196, -470], [156, -550], [110, -626],
-      [48, -690, 'corner'], [78, -634, 'corner'], [54, -628, 'corner'], [92, -608, 'corner'], [64, -596, 'corner'],
-      [106, -580, 'corner'], [76, -564, 'corner'], [120, -550, 'corner'], [92, -532, 'corner'], [134, -520, 'corner'],
-      [124, -494], [58, -480, 'corner'], [124, -454], [146, -428, 'corner'], [114, -412, 'corner'],
-      [145, -394, 'corner'], [120, -346], [84, -306],
+      [58, -256, 'corner'], [130, -250, 'corner'], [196, -296], [248, -366], [252, -446], [206, -528], [152, -598],
+      [112, -664], [70, -724, 'corner'], [80, -668, 'corner'], [52, -660, 'corner'], [92, -636, 'corner'],
+      [60, -620, 'corner'], [108, -602, 'corner'], [76, -580, 'corner'], [128, -568, 'corner'], [98, -544, 'corner'],
+      [148, -532, 'corner'], [138, -508], [74, -482, 'corner'], [150, -468], [180, -444, 'corner'],
+      [142, -420, 'corner'], [180, -402, 'corner'], [152, -354], [96, -312],
     ],
-    height: 36,
+    height: 42,
     depth: 28,
-    elevation: [[-700, -52], [-600, -30], [-500, 14], [-400, 46], [-320, 38], [-250, 16]],
+    elevation: [[-730, -40], [-620, -24], [-510, 14], [-400, 46], [-320, 38], [-250, 16]],
     material: { ...redBrown, roughness: 0.11 },
-    markings: [[maskGradient('y', -520, -700), darkBrown], [maskMargin(3, { feather: 7 }), darkBrown]],
+    markings: [[maskGradient('y', -580, -780), darkBrown], [maskMargin(3, { feather: 7 }), darkBrown]],
   },
-  eye: { position: [134, -240, 24, 20] },
+  eye: { position: [134, -222, 30, 23] },
   antenna: {
     kind: 'lamellate',
-    path: [[124, -272, -4], [232, -296, 10], [268, -330, 10], [290, -380, 10]],
-    radius: 7.5,
+    path: [[124, -250, -10], [256, -256, 0], [300, -286, 0], [328, -336, 0]],
+    radius: 8.5,
     material: darkBrown,
   },
   legs: {
-    front: [[60, -76, -36], [226, -72, -6], [330, -160, -60], [412, -256, -104]],
-    middle: [[60, 50, -40], [236, 66, -6], [286, 170, -66], [384, 250, -104]],
-    hind: [[60, 160, -40], [232, 236, -2], [246, 380, -60], [282, 500, -104]],
-    farSide: {
-      front: [[60, -76, -36], [232, -86, 10], [342, -170, -40], [440, -262, -104]],
-      middle: [[60, 50, -40], [244, 50, 16], [366, 30, -30], [490, 20, -104]],
-      hind: [[60, 160, -40], [236, 240, 16], [350, 290, -26], [470, 340, -104]],
-    },
-    radius: 23,
+    front: [[60, -76, -36], [236, -56, -10], [346, -132, -46], [430, -222, -80]],
+    middle: [[60, 50, -40], [246, 76, -10], [312, 180, -46], [396, 256, -80]],
+    hind: [[60, 160, -40], [226, 250, -10], [236, 384, -46], [268, 490, -80]],
+    radius: 26,
     toothCounts: [5, 1, 0],
     tarsus: 'slender',
-    material: createGlossyMaterial('#5e2014', '#1c0907'),
+    material: createGlossyMaterial('#742616', '#1c0907'),
     relief: [carvePunctures(8, 0.15)],
   },
   fringeColor: '#e0a84c',
