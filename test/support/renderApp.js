@@ -24,7 +24,7 @@ export async function renderApp({ initialUrl = '/', windowSize = PHONE_PORTRAIT,
 
 /** Kills `app` without warning, and launches it again on the same storage and store account. */
 export async function restartApp(app, options = {}) {
-  stopStore(app.store);
+  act(() => stopStore(app.store));
   screen.unmount();
   return renderApp({ storage: app.storage, billing: app.billing, ...options });
 }
