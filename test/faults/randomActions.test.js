@@ -1,9 +1,8 @@
 import { runRandomActions } from './random/runRandomActions';
 
 // A long run: RANDOM_SEED=7 RANDOM_ACTION_COUNT=10000 npx jest --selectProjects ios --testPathPattern randomActions
-const { RANDOM_SEED, RANDOM_ACTION_COUNT } = process.env;
-const seed = Number(RANDOM_SEED ?? 1);
-const actionCount = Number(RANDOM_ACTION_COUNT ?? 150);
+const seed = Number(process.env.RANDOM_SEED ?? 1);
+const actionCount = Number(process.env.RANDOM_ACTION_COUNT ?? 150);
 const REQUIRED_STATES = [
   '/parent',
   '/parent/purchase',
@@ -26,7 +25,7 @@ test(
   async () => {
     const summary = await runRandomActions({ seed, actionCount });
 
-    if (RANDOM_ACTION_COUNT) process.stdout.write(`${JSON.stringify(summary, null, 2)}\n`);
+    if (process.env.RANDOM_ACTION_COUNT) process.stdout.write(`${JSON.stringify(summary, null, 2)}\n`);
     expect(Object.keys(summary.visitCounts)).toEqual(expect.arrayContaining(REQUIRED_STATES));
   },
   TIMEOUT_MS,
