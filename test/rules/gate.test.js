@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createGateQuestion } from '../../store/gate/gateRules';
 import { buyUnlock, createSpiedBilling, restoreUnlock } from '../support/billing';
 import { createSeededRandom } from '../support/fakes';

@@ -191,6 +191,13 @@ describe('deep links', () => {
 });
 
 describe('leaving', () => {
+  async function openThroughGate(rowLabel) {
+    const app = await renderGate({ tables });
+    await answerGate();
+    if (rowLabel) await pressButton(rowLabel);
+    return app;
+  }
+
   test.each(PARENT_SCREENS)('the back link on %s returns to the Parent Area', async (_url, rowLabel) => {
     await renderParentScreen(rowLabel, { tables });
 
@@ -200,7 +207,7 @@ describe('leaving', () => {
   });
 
   test.each(PARENT_SCREENS)('two system backs from %s reach Home, not the gate', async (_url, rowLabel) => {
-    await renderParentScreen(rowLabel, { tables });
+    await openThroughGate(rowLabel);
 
     await pressSystemBack();
     await pressSystemBack();
@@ -217,7 +224,7 @@ describe('leaving', () => {
   });
 
   test('returning to play ends the authorization', async () => {
-    await renderParentScreen();
+    await openThroughGate();
     await pressButton('Back to play');
 
     await pressButton('For grown-ups');
@@ -226,7 +233,7 @@ describe('leaving', () => {
   });
 
   test('a link to a child screen leaves no parent screen to go back to', async () => {
-    await renderParentScreen('Settings');
+    await openThroughGate('Settings');
     await openDeepLink('/collection');
 
     await pressSystemBack();
@@ -235,7 +242,7 @@ describe('leaving', () => {
   });
 
   test('going to the background closes the parent screens', async () => {
-    const app = await renderParentScreen('Settings');
+    const app = await openThroughGate('Settings');
 
     await setAppStatus(app, 'background');
     await setAppStatus(app, 'active');

@@ -29,8 +29,10 @@ describe('Parent Area', () => {
   test('says when progress is not being saved', async () => {
     const storage = createMemoryStorage();
     storage.setItem.mockRejectedValue(new Error('Disk full'));
+    await renderParentScreen('Settings', { storage });
 
-    await renderParentScreen(undefined, { storage });
+    await pressButton('Mute all app sounds');
+    await pressButton('Parent Area');
 
     expect(screen.getByText('Progress is not being saved')).toBeOnTheScreen();
   });

@@ -1,10 +1,11 @@
-import { screen } from 'expo-router/testing-library';
-import { openParentArea, pressButton, renderApp } from './renderApp';
+import { act, screen } from 'expo-router/testing-library';
+import { openDeepLink, pressButton, renderApp } from './renderApp';
 
-/** Launches the app, passes the gate, and opens the Parent Area row whose label is `rowLabel`, if given. */
+/** Opens the Parent Area without the gate's keypad, then the row whose label is `rowLabel`, if given. */
 export async function renderParentScreen(rowLabel, options) {
   const app = await renderApp(options);
-  await openParentArea();
+  act(() => app.store.gate.authorize());
+  await openDeepLink('/parent');
   if (rowLabel) await pressButton(rowLabel);
   return app;
 }
@@ -13,7 +14,7 @@ export function renderPurchaseScreen(options) {
   return renderParentScreen('Unlock all 100 beetles', options);
 }
 
-/** The title of the current screen, or `null` when it has another. */
+/** The visible heading whose text is `name`, or `null`. */
 export function queryHeading(name) {
   return screen.queryByRole('heading', { name });
 }
