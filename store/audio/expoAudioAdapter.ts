@@ -29,27 +29,25 @@ export function createExpoAudioOutput(): AudioOutput {
     if (playbacks.delete(channel)) getPlayer(channel).pause();
   }
 
-  /** expo-audio has no interruption event: an interruption is a started player that stops short of its end by itself. */
+  function reportInterruption(channel: AudioChannel): void {
+    stop(channel);
+    interruptionListeners.forEach((listener) => listener());
+  }
+
   function handleStatus(channel: AudioChannel, status: AudioStatus): void {
     const playback = playbacks.get(channel);
-    if (!playback) return;
-    const isAtEnd = status.didJustFinish || (status.duration > 0 && status.currentTime >= status.duration);
-
-    if (status.didJustFinish && channel !== 'focus') {
+    const player = getPlayer(channel);
+    if (!playback) {
+      // After an interruption, native code resumes even a player that the app has paused since.
+      if (status.playing) player.pause();
+    } else if (status.didJustFinish && channel !== 'focus') {
       playbacks.delete(channel);
       playback.onEnd?.();
     } else if (status.playing) {
       playback.hasStarted = true;
-    } else if (
-      playback.hasStarted &&
-      status.isLoaded &&
-      !status.isBuffering &&
-      !isAtEnd &&
-      !getPlayer(channel).playing
-    ) {
-      // Unless it is paused, the player resumes by itself after the interruption.
-      stop(channel);
-      interruptionListeners.forEach((listener) => listener());
+    } else if (playback.hasStarted && hasStoppedEarly(status) && hasStoppedEarly(player.currentStatus)) {
+      // The event can be a late one from the previous clip, so the player's current status must agree.
+      reportInterruption(channel);
     }
   }
 
@@ -62,11 +60,29 @@ export function createExpoAudioOutput(): AudioOutput {
       playbacks.set(channel, { hasStarted: false, onEnd });
       player.replace(source);
       player.loop = channel === 'focus';
-      player.play();
+      try {
+        player.play();
+      } catch {
+        // iOS throws when it cannot activate the audio session, as during a call. The caller finishes starting first.
+        queueMicrotask(() => reportInterruption(channel));
+      }
     },
     addInterruptionListener(listener) {
       interruptionListeners.add(listener);
       return () => void interruptionListeners.delete(listener);
     },
   };
+}
+
+/** expo-audio has no interruption event: an interruption is a started player that stops short of its end by itself. */
+function hasStoppedEarly({
+  playing,
+  isLoaded,
+  isBuffering,
+  didJustFinish,
+  duration,
+  currentTime,
+}: AudioStatus): boolean {
+  const isAtEnd = didJustFinish || (duration > 0 && currentTime >= duration);
+  return isLoaded && !playing && !isBuffering && !isAtEnd;
 }

@@ -6,6 +6,7 @@ jest.mock('expo-audio/build/AudioModule', () => {
   /** Follows the iOS player, whose `replace` restarts a playing player once the new source has loaded. */
   class AudioPlayer {
     playing = false;
+    isBuffering = false;
     volume = 1;
 
     constructor() {
@@ -25,6 +26,9 @@ jest.mock('expo-audio/build/AudioModule', () => {
     pause() {
       this.playing = false;
       this.wasPausedByApp = true;
+    }
+    get currentStatus() {
+      return { isLoaded: true, isBuffering: this.isBuffering, playing: this.playing, duration: 2, currentTime: 1 };
     }
     finishLoading() {
       if (this.playsWhenLoaded) this.playing = true;
@@ -187,5 +191,37 @@ describe('an interruption', () => {
     player.emitStatus({ playing: false });
 
     expect(onInterruption).not.toHaveBeenCalled();
+  });
+
+  test('is not reported for late statuses that arrive while the new clip buffers', () => {
+    const { output, player, onInterruption } = startClip();
+
+    output.play('voice', 'second.mp3');
+    Object.assign(player, { playing: false, isBuffering: true });
+    player.emitStatus({ playing: true });
+    player.emitStatus({ playing: false });
+
+    expect(onInterruption).not.toHaveBeenCalled();
+  });
+
+  test('is reported when the audio session cannot be activated', async () => {
+    const { output, player, onInterruption } = startClip();
+    player.play = () => {
+      throw new Error('Session activation failed');
+    };
+
+    output.play('voice', 'second.mp3');
+    await Promise.resolve();
+
+    expect(onInterruption).toHaveBeenCalledTimes(1);
+  });
+
+  test('leaves the clip stopped when the system resumes its player', () => {
+    const { player } = startClip();
+    player.changeState({ playing: false });
+
+    player.changeState({ playing: true });
+
+    expect(player.playing).toBe(false);
   });
 });
