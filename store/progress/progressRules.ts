@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { Species } from '../catalog/catalog';
+import { ALL_SPECIES, type Species } from '../catalog/catalog';
 import { countSchema, dateSchema, timestampSchema } from '../storage/schemas';
 
 export const MAX_SIZE_LEVEL = 5;
@@ -9,7 +9,7 @@ const MASTERY_MIN_ASKED_COUNT = 3;
 const MASTERY_MIN_ACCURACY = 0.8;
 
 export const beetleProgressSchema = v.object({
-  speciesId: v.string(),
+  speciesId: v.picklist(ALL_SPECIES.map(({ id }) => id)),
   seenCount: countSchema,
   firstSeenAt: v.nullable(timestampSchema),
   isFavourite: v.boolean(),
