@@ -17,14 +17,14 @@ import { calculateTotals } from '../../store/progress/progressRules';
 export default function CollectionScreen(): ReactNode {
   const { progress } = useAppStore();
   const { t } = useLocale();
-  const { width, height, insets, isLandscape } = useViewport();
+  const { width, contentHeight, insets, isLandscape } = useViewport();
   const { lockedHint, showLockedHint } = useLockedHint();
   useOpeningSpeech(
     calculateTotals(progress.table.getState()).seenCount > 0 ? 'phrases/collection' : 'phrases/emptyCollection',
   );
 
   const headerHeight = insets.top + HEADER_HEIGHT;
-  const treeScale = isLandscape ? fitScale(TREE_SIZE, width * 0.5, height - headerHeight) : width / TREE_SIZE.width;
+  const treeScale = isLandscape ? fitScale(TREE_SIZE, width * 0.5, contentHeight) : width / TREE_SIZE.width;
   const tree = <CollectionTree scale={treeScale} />;
   const trayWidth = isLandscape ? width - TREE_SIZE.width * treeScale - 2 * insets.side : width;
 
@@ -42,6 +42,7 @@ export default function CollectionScreen(): ReactNode {
         {isLandscape && <View style={styles.treeColumn}>{tree}</View>}
         <CollectionTray
           width={trayWidth}
+          treeHeight={isLandscape ? 0 : TREE_SIZE.height * treeScale}
           header={
             <>
               {!isLandscape && tree}

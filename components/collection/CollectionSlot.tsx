@@ -10,7 +10,7 @@ import { colors, radii } from '../theme';
 import { Badge } from '../ui/Badge';
 import { TapTarget } from '../ui/TapTarget';
 
-const DEPTH = 4;
+export const SLOT_DEPTH = 4;
 
 interface CollectionSlotProps {
   species: Species;
@@ -45,7 +45,7 @@ export const CollectionSlot = memo(function CollectionSlot({
       style={({ pressed }) => [
         styles.slot,
         isFilled ? styles.raised : styles.recessed,
-        { width: size, height: size + DEPTH },
+        { width: size, height: size + SLOT_DEPTH },
         pressed && styles.pressed,
       ]}
     >
@@ -72,9 +72,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.group,
     borderColor: colors.surface.trayRim,
   },
-  raised: { borderBottomWidth: DEPTH, backgroundColor: colors.surface.paper },
-  recessed: { borderTopWidth: DEPTH, backgroundColor: colors.surface.slot },
-  pressed: { transform: [{ translateY: DEPTH / 2 }] },
+  raised: { borderBottomWidth: SLOT_DEPTH, backgroundColor: colors.surface.paper },
+  recessed: { borderTopWidth: SLOT_DEPTH, backgroundColor: colors.surface.slot },
+  pressed: { transform: [{ translateY: SLOT_DEPTH / 2 }] },
   silhouette: { opacity: 0.2 },
   star: { position: 'absolute', top: -4, end: -4 },
 });

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { ALL_SPECIES } from '../../store/catalog/catalog';
+import { ALL_SPECIES, type Species } from '../../store/catalog/catalog';
+import { useScrollAnchor } from '../hooks/useScrollAnchor';
 import { useViewport } from '../hooks/useViewport';
 import { BOTTOM_CLEARANCE, colors, radii, spacing, targets } from '../theme';
-import { CollectionSlot } from './CollectionSlot';
+import { CollectionSlot, SLOT_DEPTH } from './CollectionSlot';
 
 const RIM_WIDTH = 5;
 const MARGIN = 6;
@@ -13,17 +14,22 @@ interface CollectionTrayProps {
   width: number;
   /** Scrolls with the slots. */
   header: ReactElement;
+  /** How much of `header` is the tree. */
+  treeHeight: number;
   onLockedPress(): void;
 }
 
-export function CollectionTray({ width, header, onLockedPress }: CollectionTrayProps): ReactNode {
+export function CollectionTray({ width, header, treeHeight, onLockedPress }: CollectionTrayProps): ReactNode {
   const { insets } = useViewport();
   const slotsWidth = width - 2 * (MARGIN + RIM_WIDTH + spacing.xs);
   const columnCount = Math.min(8, Math.floor(slotsWidth / (targets.child + SLOT_GAP)));
   const slotSize = Math.floor(slotsWidth / columnCount) - SLOT_GAP;
+  const rowHeight = slotSize + SLOT_DEPTH + 2 * spacing.xs;
+  const scrollAnchor = useScrollAnchor<Species>({ columnCount, rowHeight, headerHeight: treeHeight });
   return (
     <FlatList
       key={columnCount}
+      {...scrollAnchor}
       testID="collection-tray"
       data={ALL_SPECIES}
       numColumns={columnCount}

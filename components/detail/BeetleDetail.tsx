@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Species } from '../../store/catalog/catalog';
 import { feedBeetle } from '../../store/progress/feedBeetle';
@@ -13,6 +13,7 @@ import { Stage, type Feed } from './Stage';
 
 /** The action panel, and enough of the next section to show that the screen scrolls. */
 const PANEL_HEIGHT = 300;
+const FEED_EFFECTS_MS = 1600;
 const MIN_STAGE_HEIGHT = 270;
 const MIN_COLUMN_WIDTH = 320;
 
@@ -36,6 +37,13 @@ export function BeetleDetail({ species, onMove }: BeetleDetailProps): ReactNode 
   const endInset = isLandscape ? insets.side : 0;
   const feed = lastFeed?.speciesId === species.id ? lastFeed : undefined;
   const stage = <Stage species={species} feed={feed} width={stageWidth} height={stageHeight} onMove={handleMove} />;
+
+  // A finished feed is forgotten, or a rotation would remount the stage and replay it.
+  useEffect(() => {
+    if (!lastFeed) return;
+    const timeout = setTimeout(() => setLastFeed(undefined), FEED_EFFECTS_MS);
+    return () => clearTimeout(timeout);
+  }, [lastFeed]);
 
   function handleMove(offset: 1 | -1): void {
     setLastFeed(undefined);

@@ -39,7 +39,7 @@ export function SizeRuler({ species: { id, sizeMm }, width }: { species: Species
       : t('detail.sizeCentimetres', { size: (sizeMm.max / 10).toLocaleString(intlTag) });
 
   return (
-    <View accessible role="img" aria-label={sizeText}>
+    <View accessible role="img" aria-label={sizeText} testID="size-ruler">
       <Artboard size={{ width: WIDTH, height }} scale={scale}>
         <SceneryLayer name="ruler" x={WIDTH / 2} y={rulerY + 20} width={WIDTH} />
         {MARKS_CM.map((centimetres) => (

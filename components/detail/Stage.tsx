@@ -16,7 +16,7 @@ const ART_SIZE = { width: 390, height: 400 };
 export interface Feed {
   speciesId: string;
   outcome: FeedOutcome;
-  /** Counts the feeds since the species appeared, from 1. */
+  /** Counts feeds in quick succession, from 1, so that each restarts the animation. */
   sequenceNumber: number;
 }
 

@@ -6,10 +6,10 @@ import { useViewport } from '../hooks/useViewport';
 import { BOTTOM_CLEARANCE, spacing } from '../theme';
 import { MAX_CHILD_FONT_SCALE } from '../ui/Text';
 import { SpeciesTile } from './SpeciesTile';
-import { useScrollAnchor } from './useScrollAnchor';
+import { useScrollAnchor } from '../hooks/useScrollAnchor';
 
 const MIN_COLUMN_WIDTH = 176;
-const NAME_HEIGHT = 48;
+const NAME_HEIGHT = 52;
 const TOP_PADDING = 28;
 
 interface SpeciesGridProps {
@@ -26,7 +26,7 @@ export const SpeciesGrid = memo(function SpeciesGrid({ speciesList, onLockedPres
   const rowHeight = Math.round(
     sliceSize * SLICE_ASPECT_RATIO + NAME_HEIGHT * Math.min(fontScale, MAX_CHILD_FONT_SCALE),
   );
-  const scrollAnchor = useScrollAnchor<Species>(columnCount, rowHeight);
+  const scrollAnchor = useScrollAnchor<Species>({ columnCount, rowHeight, headerHeight: 0 });
 
   return (
     <FlatList

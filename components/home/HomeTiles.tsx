@@ -6,6 +6,7 @@ import { useNavigator } from '../hooks/useNavigator';
 import { useViewport } from '../hooks/useViewport';
 import { Artboard, fitScale, Layer, SceneryLayer } from '../scenery/Artboard';
 import { colors, radii, spacing, targets } from '../theme';
+import type { TextBox } from '../ui/fitFontSize';
 import { IdleCue } from '../ui/IdleCue';
 import { SpringTarget } from '../ui/SpringTarget';
 import { Text } from '../ui/Text';
@@ -26,7 +27,7 @@ export const HomeTiles = memo(function HomeTiles(): ReactNode {
   const { isRtl } = useLocale();
   const { contentWidth, contentHeight, isLandscape } = useViewport();
   const landscapeLayout = contentHeight < MIN_SHELF_HEIGHT ? ROW_LAYOUT : SHELF_LAYOUT;
-  const { size, backdrop, tiles } = isLandscape ? landscapeLayout : TREE_LAYOUT;
+  const { size, labelBox, backdrop, tiles } = isLandscape ? landscapeLayout : TREE_LAYOUT;
   const scale = fitScale(size, contentWidth, contentHeight);
 
   return (
@@ -39,7 +40,7 @@ export const HomeTiles = memo(function HomeTiles(): ReactNode {
           const { x, y, width } = tiles[activity];
           return (
             <Layer key={activity} x={isRtl ? size.width - x : x} y={y} width={width}>
-              <HomeTile activity={activity} width={width * scale} scale={scale} />
+              <HomeTile activity={activity} width={width * scale} scale={scale} labelBox={labelBox} />
             </Layer>
           );
         })}
@@ -48,7 +49,14 @@ export const HomeTiles = memo(function HomeTiles(): ReactNode {
   );
 });
 
-function HomeTile({ activity, width, scale }: { activity: ActivityName; width: number; scale: number }): ReactNode {
+interface HomeTileProps {
+  activity: ActivityName;
+  width: number;
+  scale: number;
+  labelBox: TextBox;
+}
+
+function HomeTile({ activity, width, scale, labelBox }: HomeTileProps): ReactNode {
   const { t } = useLocale();
   const navigator = useNavigator();
   const isHero = activity === 'encyclopedia';
@@ -62,7 +70,7 @@ function HomeTile({ activity, width, scale }: { activity: ActivityName; width: n
           variant="label"
           isCentered
           size={fontSize}
-          fit={{ width: width - 2 * spacing.md * scale + spacing.sm, lineCount: 2 }}
+          fit={{ ...labelBox, width: Math.max(labelBox.width * scale, width - spacing.xxl) }}
         >
           {label}
         </Text>

@@ -1,4 +1,5 @@
 import type { SceneryKey } from '../../assets/images/scenery';
+import type { TextBox } from '../ui/fitFontSize';
 import type { Point, Size } from '../scenery/Artboard';
 
 export const ACTIVITIES = ['encyclopedia', 'flashcards', 'quiz', 'silhouetteQuiz', 'collection'] as const;
@@ -9,12 +10,15 @@ type TileFrame = Point & { width: number };
 
 interface HomeLayout {
   size: Size;
+  /** The room for a tile's label. */
+  labelBox: TextBox;
   backdrop: readonly (TileFrame & { name: SceneryKey })[];
   tiles: Record<ActivityName, TileFrame>;
 }
 
 export const TREE_LAYOUT: HomeLayout = {
   size: { width: 390, height: 650 },
+  labelBox: { width: 176, lineCount: 1 },
   backdrop: [{ name: 'home-tree', x: 195, y: 420, width: 520 }],
   tiles: {
     encyclopedia: { x: 195, y: 142, width: 310 },
@@ -27,7 +31,8 @@ export const TREE_LAYOUT: HomeLayout = {
 
 /** For a phone in landscape. */
 export const ROW_LAYOUT: HomeLayout = {
-  size: { width: 900, height: 230 },
+  size: { width: 900, height: 250 },
+  labelBox: { width: 140, lineCount: 2 },
   backdrop: [{ name: 'branch', x: 450, y: 190, width: 940 }],
   tiles: {
     encyclopedia: { x: 124, y: 112, width: 236 },
@@ -41,6 +46,7 @@ export const ROW_LAYOUT: HomeLayout = {
 /** For a tablet in landscape. */
 export const SHELF_LAYOUT: HomeLayout = {
   size: { width: 820, height: 510 },
+  labelBox: { width: 170, lineCount: 1 },
   backdrop: [
     { name: 'branch', x: 410, y: 242, width: 520 },
     { name: 'branch', x: 410, y: 456, width: 880 },

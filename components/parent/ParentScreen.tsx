@@ -13,7 +13,7 @@ import { ParentIcon } from './ParentIcon';
 
 const MAX_COLUMN_WIDTH = 600;
 const SPRIG_WIDTH = 120;
-const MIN_FIXED_FOOTER_HEIGHT = 640;
+const MIN_FIXED_FOOTER_HEIGHT = 560;
 
 export function useColumnWidth(): number {
   return Math.min(MAX_COLUMN_WIDTH, useViewport().contentWidth - 2 * spacing.lg);

@@ -17,16 +17,21 @@ interface RowProps {
   /** For both the icon and the title. */
   color?: string;
   accessory?: ReactNode;
+  /** Beside the title, or under it where there is no room. */
+  tag?: ReactNode;
 }
 
-export function Row({ icon, title, body, color, accessory }: RowProps): ReactNode {
+export function Row({ icon, title, body, color, accessory, tag }: RowProps): ReactNode {
   return (
     <View style={styles.row}>
       <ParentIcon icon={icon} color={color} />
       <View style={styles.text}>
-        <Text variant="bodyBold" color={color}>
-          {title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text variant="bodyBold" color={color} style={styles.shrinkable}>
+            {title}
+          </Text>
+          {tag}
+        </View>
         {body && (
           <Text variant="caption" color={colors.text.secondary}>
             {body}
@@ -80,12 +85,12 @@ export function LockedRow(props: Pick<ButtonRowProps, 'icon' | 'title' | 'onPres
   const tag = (
     <View style={styles.tag}>
       <ChildIcon name="padlock" size={14} color={content} />
-      <Text variant="chart" color={content} style={styles.tagText}>
+      <Text variant="chart" color={content} style={styles.shrinkable}>
         {t('parent.unlockRequired')}
       </Text>
     </View>
   );
-  return <ButtonRow {...props} detail={t('parent.unlockRequired')} accessory={tag} />;
+  return <ButtonRow {...props} detail={t('parent.unlockRequired')} tag={tag} accessory={null} />;
 }
 
 const styles = StyleSheet.create({
@@ -98,9 +103,16 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
   pressed: { backgroundColor: colors.surface.pressed },
   tag: {
-    maxWidth: '44%',
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
@@ -109,5 +121,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.tag,
     backgroundColor: colors.notice.warning.background,
   },
-  tagText: { flexShrink: 1 },
+  shrinkable: { flexShrink: 1 },
 });

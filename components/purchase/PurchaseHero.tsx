@@ -21,7 +21,7 @@ export function PurchaseHero(): ReactNode {
   const scale = fitScale(ART_SIZE, width, height * 0.26);
   return (
     <View style={[styles.hero, { paddingTop: insets.top + targets.parent + spacing.xs }]}>
-      <Scenery name="scene-purchase" contentFit="cover" contentPosition="bottom" style={StyleSheet.absoluteFill} />
+      <Scenery name="scene-purchase" contentFit="cover" style={StyleSheet.absoluteFill} />
       <Artboard size={ART_SIZE} scale={scale}>
         {SLICES.map(({ speciesId, ...frame }) => (
           <Layer key={speciesId} {...frame}>

@@ -35,8 +35,8 @@ export function ChoiceTile({ choice, state, size, onSelect }: ChoiceTileProps): 
       <Keyframes playKey={isCorrect || isWrong} {...(isCorrect ? CORRECT_MOTION : WRONG_MOTION)}>
         <WoodSlice speciesId={choice.id} size={size} appearance={isCorrect ? 'correct' : unansweredAppearance}>
           {isCorrect && <Badge kind="selected" size={Math.max(34, size * 0.28)} />}
-          {/* The cue is on every remaining choice, so that it does not give the answer away. */}
-          {unansweredAppearance === 'plain' && <IdleCue />}
+          {/* The cue visits every remaining choice, so that it does not give the answer away. */}
+          {unansweredAppearance === 'plain' && <IdleCue order={state.question.choices.indexOf(choice)} />}
         </WoodSlice>
       </Keyframes>
     </SpringTarget>

@@ -6,14 +6,20 @@ import { createQuizSession } from '../../store/quiz/createQuizSession';
 import { calculateStarCount, type QuizMode } from '../../store/quiz/quizRules';
 import { useAppStore, useIsUnlocked } from '../hooks/useAppStore';
 import { useScreenFocus } from '../hooks/useScreenFocus';
+import { useViewport } from '../hooks/useViewport';
 import { ChildScreen } from '../ui/ChildScreen';
+import { HeaderSpacer } from '../ui/Header';
 import { HomeButton } from '../ui/HomeButton';
 import { PictureQuestion } from './PictureQuestion';
 import { QuizProgress } from './QuizProgress';
 import { SilhouetteQuestion } from './SilhouetteQuestion';
 
+/** From this width, the header has room to centre the progress. */
+const MIN_CENTERED_WIDTH = 540;
+
 export function QuizRound({ mode }: { mode: QuizMode }): ReactNode {
   const app = useAppStore();
+  const { contentWidth } = useViewport();
   const speciesList = listAvailableSpecies(useIsUnlocked());
   const session = useMemo(() => createQuizSession(app, mode, speciesList), [app, mode, speciesList]);
   const state = useStore(session.state);
@@ -27,6 +33,7 @@ export function QuizRound({ mode }: { mode: QuizMode }): ReactNode {
         <>
           <HomeButton />
           <QuizProgress questionIndex={state.questionIndex} />
+          {contentWidth >= MIN_CENTERED_WIDTH && <HeaderSpacer />}
         </>
       }
     >

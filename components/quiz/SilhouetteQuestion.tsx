@@ -13,9 +13,9 @@ import { Text } from '../ui/Text';
 import { ChoiceTile, type QuestionProps } from './ChoiceTile';
 import { getBubbleHeight, PromptBubble } from './PromptBubble';
 
-/** The leaf without its stalk, which the bubble covers. */
-const LEAF_SIZE = { width: 340, height: 330 };
-const NAME_HEIGHT = 44;
+/** The leaf without its stalk, which the bubble covers, and its tip, which reaches into the canopy. */
+const LEAF_SIZE = { width: 340, height: 296 };
+const NAME_HEIGHT = 48;
 const SPEAKER_HEIGHT = 69;
 
 export function SilhouetteQuestion({ state, promptKey, onSelect }: QuestionProps): ReactNode {
@@ -27,10 +27,10 @@ export function SilhouetteQuestion({ state, promptKey, onSelect }: QuestionProps
   const choicesWidth = isLandscape ? contentWidth * 0.56 : Math.min(640, contentWidth - spacing.sm);
   const columnWidth = Math.floor(choicesWidth / 3);
   const maxTileSize = isLandscape
-    ? (contentHeight - NAME_HEIGHT - SPEAKER_HEIGHT) / SLICE_ASPECT_RATIO
+    ? (contentHeight - NAME_HEIGHT - SPEAKER_HEIGHT - spacing.sm) / SLICE_ASPECT_RATIO
     : contentHeight * 0.2;
   const tileSize = Math.max(targets.primary, Math.min(columnWidth - spacing.sm, maxTileSize));
-  const choicesHeight = isLandscape ? 0 : tileSize * SLICE_ASPECT_RATIO + NAME_HEIGHT + SPEAKER_HEIGHT + spacing.md;
+  const choicesHeight = isLandscape ? 0 : tileSize * SLICE_ASPECT_RATIO + NAME_HEIGHT + SPEAKER_HEIGHT + spacing.lg;
   const promptWidth = isLandscape
     ? contentWidth - choicesWidth - spacing.lg
     : Math.min(480, contentWidth - spacing.xxl);
@@ -47,14 +47,14 @@ export function SilhouetteQuestion({ state, promptKey, onSelect }: QuestionProps
           width={promptWidth}
         />
       </View>
-      <View style={[styles.choices, isLandscape && styles.panel]}>
+      <View style={styles.choices}>
         {question.choices.map((choice) => {
           const name = getSpeciesText(choice.id, 'name');
           return (
             <View key={choice.id} style={[styles.column, { width: columnWidth }]}>
               <ChoiceTile choice={choice} state={state} size={tileSize} onSelect={onSelect} />
               <View aria-hidden style={styles.name}>
-                <Text variant="label" size={17} isCentered fit={{ width: columnWidth - spacing.xs, lineCount: 2 }}>
+                <Text variant="label" size={16} isCentered fit={{ width: columnWidth - spacing.xs, lineCount: 2 }}>
                   {name}
                 </Text>
               </View>
@@ -77,11 +77,11 @@ function BacklitLeaf({
   scale: number;
 }): ReactNode {
   const { t, getSpeciesText } = useLocale();
-  const frame = { x: 170, y: 192, width: 246 };
+  const frame = { x: 170, y: 160, width: 246 };
   return (
     <View accessible role="img" aria-label={isRevealed ? getSpeciesText(speciesId, 'name') : t('quiz.silhouette')}>
       <Artboard size={LEAF_SIZE} scale={scale}>
-        <SceneryLayer name="leaf-backlit" x={170} y={184} width={340} />
+        <SceneryLayer name="leaf-backlit" x={170} y={150} width={340} />
         <BeetleLayer speciesId={speciesId} variant="silhouette" {...frame} />
         {isRevealed && (
           <Layer {...frame}>
@@ -98,7 +98,11 @@ function BacklitLeaf({
 
 const styles = StyleSheet.create({
   column: { alignItems: 'center' },
-  choices: { flexDirection: 'row' },
-  panel: { borderRadius: radii.flashcard, paddingVertical: spacing.xs, backgroundColor: colors.surface.meadow },
-  name: { height: NAME_HEIGHT, justifyContent: 'center' },
+  choices: {
+    flexDirection: 'row',
+    borderRadius: radii.flashcard,
+    paddingVertical: spacing.xs,
+    backgroundColor: colors.surface.meadow,
+  },
+  name: { minHeight: NAME_HEIGHT, justifyContent: 'center' },
 });

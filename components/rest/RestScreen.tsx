@@ -46,7 +46,7 @@ export function RestScreen(): ReactNode {
             <SceneryLayer name="full-moon" x={195} y={176} width={410} />
             <SceneryLayer name="night-branch" x={195} y={338} width={470} rotate={-5} />
             <BeetleLayer speciesId={FEATURED.rhinoceros} variant="large" x={190} y={236} width={250} />
-            <SceneryLayer name="closed-eye" x={131} y={256} width={19} />
+            <SceneryLayer name="closed-eye" x={130} y={255} width={21} />
             <Layer x={202} y={266} width={330} height={190}>
               <Keyframes durationMs={4000} isLooping translateY={[0, -2, 0]}>
                 <Scenery name="leaf-bed" width={330 * scale} />

@@ -8,8 +8,6 @@ import { colors, radii, spacing } from '../theme';
 import { Keyframes } from '../ui/Keyframes';
 import { Text } from '../ui/Text';
 
-const MAX_WIDTH = 480;
-
 /** A passing banner at the start of the last minute. Play continues under it. */
 export function RestWarning(): ReactNode {
   const { t } = useLocale();
@@ -21,7 +19,7 @@ export function RestWarning(): ReactNode {
       durationMs={400}
       opacity={[0, 1]}
       translateY={[-24, 0]}
-      style={[styles.banner, { top: insets.top + spacing.xs, width: Math.min(MAX_WIDTH, contentWidth - spacing.lg) }]}
+      style={[styles.banner, { top: insets.top + spacing.xs, width: contentWidth - spacing.lg }]}
     >
       <Scenery name="moon" width={40} />
       <Text variant="title" size={24} color={colors.night.title} fit={{ width: 190, lineCount: 2 }}>

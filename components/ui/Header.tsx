@@ -40,6 +40,8 @@ export function HeaderSpacer(): ReactNode {
 
 const styles = StyleSheet.create({
   row: {
+    // Android gives touches to the topmost image, even one with `pointerEvents: 'none'`.
+    zIndex: 1,
     height: HEADER_HEIGHT,
     paddingTop: spacing.xs,
     flexDirection: 'row',
