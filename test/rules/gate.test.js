@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { createGateQuestion } from '../../store/gate/gateRules';
 import { buyUnlock, createSpiedBilling, restoreUnlock } from '../support/billing';
-import { createSeededRandom } from '../support/fakes';
+import { createSeededRandom } from '../../dev/seededRandom';
 import { START_TIME, startStore, stopStore } from '../support/startStore';
 
 const DISTINCT_PRODUCT_COUNT = 26;

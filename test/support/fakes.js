@@ -1,4 +1,5 @@
 import { createFakeBilling } from '../../dev/billing.fake';
+import { createSeededRandom } from '../../dev/seededRandom';
 import { getTableKey } from '../../store/storage/createDatabase';
 
 /** How long every clip plays in the fake audio output. */
@@ -52,17 +53,6 @@ export function createSilentAudio() {
 /** Follows Jest's fake timers. `jest.setSystemTime` changes the wall time only, as a user can. */
 export function createFakeClock() {
   return { getWallTime: () => Date.now(), getMonotonicTime: () => performance.now() };
-}
-
-/** Mulberry32. */
-export function createSeededRandom(seed) {
-  let state = seed;
-  return () => {
-    state = (state + 0x6d2b79f5) | 0;
-    let value = Math.imul(state ^ (state >>> 15), 1 | state);
-    value = (value + Math.imul(value ^ (value >>> 7), 61 | value)) ^ value;
-    return ((value ^ (value >>> 14)) >>> 0) / 2 ** 32;
-  };
 }
 
 function createWatchedValue(initialValue) {

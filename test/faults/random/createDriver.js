@@ -1,7 +1,8 @@
 import { act } from 'expo-router/testing-library';
 import { createFakeBilling } from '../../../dev/billing.fake';
 import { TAP_GUARD_MS } from '../../../store/input/createInput';
-import { createSeededRandom, createSilentAudio } from '../../support/fakes';
+import { createSeededRandom } from '../../../dev/seededRandom';
+import { createSilentAudio } from '../../support/fakes';
 import {
   advanceTime,
   openDeepLink,

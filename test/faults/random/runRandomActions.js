@@ -1,7 +1,7 @@
 import { BILLING_TIMEOUT_MS } from '../../../store/billing/withActiveTimeout';
 import { ALL_SPECIES } from '../../../store/catalog/catalog';
 import { pickRandom, shuffleItems } from '../../../store/random/random';
-import { createSeededRandom } from '../../support/fakes';
+import { createSeededRandom } from '../../../dev/seededRandom';
 import { createDriver } from './createDriver';
 import { readGate } from './readScreen';
 
