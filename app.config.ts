@@ -68,6 +68,7 @@ export function createAppConfig(environment: Environment, projectRoot: string, r
     slug: 'beetle-grove',
     scheme: 'beetlegrove',
     version: '1.0.0',
+    experiments: { reactCompiler: true },
     orientation: 'default',
     userInterfaceStyle: 'light',
     backgroundColor: BACKGROUND_COLOR,

@@ -11,7 +11,14 @@ function createPlatformProject(platform) {
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
-    transform: { '\\.(webp|mp3|ttf)$': '<rootDir>/test/support/assetTransformer.js' },
+    transform: {
+      // The views are tested as they ship, through the React Compiler.
+      '^<rootDir>/(app|components)/.+\\.tsx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+      '\\.(webp|mp3|ttf)$': '<rootDir>/test/support/assetTransformer.js',
+    },
   };
 }
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { useLockedHint } from '../../components/beetle/useLockedHint';
 import { CollectionTotals } from '../../components/collection/CollectionTotals';
 import { CollectionTray } from '../../components/collection/CollectionTray';
@@ -19,9 +20,8 @@ export default function CollectionScreen(): ReactNode {
   const { t } = useLocale();
   const { width, contentHeight, insets, isLandscape } = useViewport();
   const { lockedHint, showLockedHint } = useLockedHint();
-  useOpeningSpeech(
-    calculateTotals(progress.table.getState()).seenCount > 0 ? 'phrases/collection' : 'phrases/emptyCollection',
-  );
+  const hasSeenSpecies = useStore(progress.table, (rows) => calculateTotals(rows).seenCount > 0);
+  useOpeningSpeech(hasSeenSpecies ? 'phrases/collection' : 'phrases/emptyCollection');
 
   const headerHeight = insets.top + HEADER_HEIGHT;
   const treeScale = isLandscape ? fitScale(TREE_SIZE, width * 0.5, contentHeight) : width / TREE_SIZE.width;

@@ -10,6 +10,7 @@ import { DailyCharts } from '../../components/report/DailyCharts';
 import { EmptyReport } from '../../components/report/EmptyReport';
 import { TopFavourites } from '../../components/report/TopFavourites';
 import { colors, spacing } from '../../components/theme';
+import { Deferred } from '../../components/ui/Deferred';
 import { Text } from '../../components/ui/Text';
 import { hasActivity, listReportDays, rankCategories } from '../../store/activity/reportRules';
 import { ALL_SPECIES } from '../../store/catalog/catalog';
@@ -39,7 +40,9 @@ export default function ReportScreen(): ReactNode {
       </View>
       {favourites.length > 0 && <TopFavourites favourites={favourites} />}
       {shares.length > 0 && <CategoryShares shares={shares} />}
-      <DailyCharts days={days} />
+      <Deferred>
+        <DailyCharts days={days} />
+      </Deferred>
     </ParentScreen>
   );
 }

@@ -34,7 +34,7 @@ export function CollectionTray({ width, header, treeHeight, onLockedPress }: Col
       data={ALL_SPECIES}
       numColumns={columnCount}
       keyExtractor={({ id }) => id}
-      initialNumToRender={3}
+      initialNumToRender={treeHeight > 0 ? 2 : 3}
       maxToRenderPerBatch={3}
       windowSize={2}
       showsVerticalScrollIndicator={false}

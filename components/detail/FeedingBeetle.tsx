@@ -8,8 +8,6 @@ import { useBeetleProgress } from '../hooks/useAppStore';
 import { Artboard, Layer } from '../scenery/Artboard';
 import { Confetti } from '../scenery/Confetti';
 import { Scenery } from '../scenery/Scenery';
-import { controlTones } from '../theme';
-import { Icon } from '../ui/Icon';
 import { Keyframes } from '../ui/Keyframes';
 import type { Feed } from './Stage';
 
@@ -17,11 +15,6 @@ import type { Feed } from './Stage';
 export const BEETLE_SIZE = 380;
 const GROWTH_PER_LEVEL = 18;
 const FEED_DURATION_MS = 900;
-const HEARTS = [
-  { x: 250, y: 96, delayMs: 350 },
-  { x: 292, y: 70, delayMs: 450 },
-  { x: 326, y: 110, delayMs: 550 },
-];
 
 interface FeedingBeetleProps {
   species: Species;
@@ -81,13 +74,11 @@ function FeedEffects({
           <Scenery name={`food-${species.foodType}`} width={80 * scale} />
         </Keyframes>
       </Layer>
-      {HEARTS.map(({ delayMs, ...center }) => (
-        <Layer key={delayMs} {...center} width={36}>
-          <Keyframes durationMs={FEED_DURATION_MS} delayMs={delayMs} opacity={[0, 1, 1, 0]} translateY={[20, -24]}>
-            <Icon name="heart" size={36 * scale} color={controlTones.accent.background} />
-          </Keyframes>
-        </Layer>
-      ))}
+      <Layer x={286} y={90} width={120}>
+        <Keyframes durationMs={FEED_DURATION_MS} delayMs={400} opacity={[0, 1, 1, 0]} translateY={[20, -24]}>
+          <Scenery name="hearts" width={120 * scale} />
+        </Keyframes>
+      </Layer>
       {isCelebration && <Confetti width={BEETLE_SIZE * scale} />}
     </>
   );

@@ -6,6 +6,7 @@ import { BeetleImage } from '../beetle/BeetleImage';
 import { useBeetleProgress, useLocale } from '../hooks/useAppStore';
 import { Scenery } from '../scenery/Scenery';
 import { colors, controlTones, radii } from '../theme';
+import { Deferred } from '../ui/Deferred';
 import { Keyframes } from '../ui/Keyframes';
 import { Text } from '../ui/Text';
 
@@ -54,31 +55,33 @@ export function SizeLevelGauge({ speciesId, width }: { speciesId: string; width:
           {t('detail.sizeLevel')}
         </Text>
       </View>
-      <View style={styles.discs}>
+      <View style={[styles.discs, { height: Math.max(...DISC_SIZES) * scale }]}>
         <View style={[styles.track, styles.emptyTrack]} />
         <Animated.View style={[styles.track, fillStyle]} />
-        {DISC_SIZES.map((size, index) => (
-          <View
-            key={size}
-            style={[
-              styles.disc,
-              index < level && styles.reachedDisc,
-              { width: size * scale, height: size * scale, marginStart: GAP * scale },
-            ]}
-          >
-            <BeetleImage
-              speciesId={speciesId}
-              variant={index < level ? 'thumbnail' : 'silhouette'}
-              size={size * scale * 0.74}
-              style={index >= level && styles.unreached}
-            />
-            {index === level - 1 && (
-              <Keyframes durationMs={600} opacity={[0, 1, 1]} scale={[0, 1.4, 1]} style={styles.star}>
-                <Scenery name="mastered" width={22} />
-              </Keyframes>
-            )}
-          </View>
-        ))}
+        <Deferred>
+          {DISC_SIZES.map((size, index) => (
+            <View
+              key={size}
+              style={[
+                styles.disc,
+                index < level && styles.reachedDisc,
+                { width: size * scale, height: size * scale, marginStart: GAP * scale },
+              ]}
+            >
+              <BeetleImage
+                speciesId={speciesId}
+                variant={index < level ? 'thumbnail' : 'silhouette'}
+                size={size * scale * 0.74}
+                style={index >= level && styles.unreached}
+              />
+              {index === level - 1 && (
+                <Keyframes durationMs={600} opacity={[0, 1, 1]} scale={[0, 1.4, 1]} style={styles.star}>
+                  <Scenery name="mastered" width={22} />
+                </Keyframes>
+              )}
+            </View>
+          ))}
+        </Deferred>
       </View>
     </View>
   );
@@ -87,7 +90,7 @@ export function SizeLevelGauge({ speciesId, width }: { speciesId: string; width:
 const styles = StyleSheet.create({
   gauge: { flexDirection: 'row', alignItems: 'center' },
   label: { width: LABEL_WIDTH, alignItems: 'center' },
-  discs: { flexDirection: 'row', alignItems: 'center' },
+  discs: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   track: {
     position: 'absolute',
     start: 0,

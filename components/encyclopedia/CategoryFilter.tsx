@@ -6,6 +6,7 @@ import { useLocale } from '../hooks/useAppStore';
 import { Scenery } from '../scenery/Scenery';
 import { spacing, targets } from '../theme';
 import { Badge } from '../ui/Badge';
+import { Deferred } from '../ui/Deferred';
 import { Direction } from '../ui/Direction';
 import { RoundButton } from '../ui/RoundButton';
 
@@ -33,19 +34,21 @@ export function CategoryFilter({ width, selected, onSelect }: CategoryFilterProp
         contentContainerStyle={[styles.content, { gap, flexDirection: isRtl ? 'row-reverse' : 'row' }]}
         onContentSizeChange={() => isRtl && scrollView.current?.scrollToEnd({ animated: false })}
       >
-        {OPTIONS.map((category) => (
-          <RoundButton
-            key={category}
-            label={t(`category.${category}`)}
-            role="radio"
-            aria-checked={category === selected}
-            tone={category === selected ? 'speech' : 'navigate'}
-            onPress={() => onSelect(category)}
-          >
-            <Scenery name={`category-${category}`} width={48} />
-            {category === selected && <Badge kind="selected" size={24} inset={-4} />}
-          </RoundButton>
-        ))}
+        <Deferred>
+          {OPTIONS.map((category) => (
+            <RoundButton
+              key={category}
+              label={t(`category.${category}`)}
+              role="radio"
+              aria-checked={category === selected}
+              tone={category === selected ? 'speech' : 'navigate'}
+              onPress={() => onSelect(category)}
+            >
+              <Scenery name={`category-${category}`} width={48} />
+              {category === selected && <Badge kind="selected" size={24} inset={-4} />}
+            </RoundButton>
+          ))}
+        </Deferred>
       </ScrollView>
     </Direction>
   );

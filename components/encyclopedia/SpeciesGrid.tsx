@@ -38,7 +38,7 @@ export const SpeciesGrid = memo(function SpeciesGrid({ speciesList, onLockedPres
       numColumns={columnCount}
       keyExtractor={({ id }) => id}
       getItemLayout={(_, index) => ({ index, length: rowHeight, offset: TOP_PADDING + index * rowHeight })}
-      initialNumToRender={Math.round(contentHeight / rowHeight)}
+      initialNumToRender={Math.max(1, Math.floor(contentHeight / rowHeight) - 1)}
       maxToRenderPerBatch={2}
       windowSize={2}
       showsVerticalScrollIndicator={false}

@@ -12,6 +12,7 @@ import { WoodSlice } from '../beetle/WoodSlice';
 import { useIsReducedMotion, useLocale } from '../hooks/useAppStore';
 import { Scenery } from '../scenery/Scenery';
 import { colors, radii } from '../theme';
+import { Deferred } from '../ui/Deferred';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -34,19 +35,21 @@ export function CardFaces({ speciesId, isFlipped, scale }: CardFacesProps): Reac
         <Scenery name="card-face" style={StyleSheet.absoluteFill} />
         <BeetleImage speciesId={speciesId} variant="large" size={306 * scale} />
       </CardFace>
-      <CardFace side={1} flipProgress={flipProgress} isVisible={isFlipped} scale={scale}>
-        <WoodSlice speciesId={speciesId} size={184 * scale} />
-        <Text
-          variant="display"
-          size={44 * scale}
-          isCentered
-          color={colors.text.onDark}
-          fit={{ width: 280 * scale, lineCount: 3 }}
-          style={{ marginVertical: 20 * scale }}
-        >
-          {getSpeciesText(speciesId, 'name')}
-        </Text>
-      </CardFace>
+      <Deferred>
+        <CardFace side={1} flipProgress={flipProgress} isVisible={isFlipped} scale={scale}>
+          <WoodSlice speciesId={speciesId} size={184 * scale} />
+          <Text
+            variant="display"
+            size={44 * scale}
+            isCentered
+            color={colors.text.onDark}
+            fit={{ width: 280 * scale, lineCount: 3 }}
+            style={{ marginVertical: 20 * scale }}
+          >
+            {getSpeciesText(speciesId, 'name')}
+          </Text>
+        </CardFace>
+      </Deferred>
     </>
   );
 }

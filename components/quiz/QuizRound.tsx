@@ -2,7 +2,7 @@ import { Redirect } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { listAvailableSpecies } from '../../store/catalog/catalog';
-import { createQuizSession } from '../../store/quiz/createQuizSession';
+import { createQuizSession, getPromptKey } from '../../store/quiz/createQuizSession';
 import { calculateStarCount, type QuizMode } from '../../store/quiz/quizRules';
 import { useAppStore, useIsUnlocked } from '../hooks/useAppStore';
 import { useScreenFocus } from '../hooks/useScreenFocus';
@@ -40,7 +40,7 @@ export function QuizRound({ mode }: { mode: QuizMode }): ReactNode {
       <QuestionView
         key={state.questionIndex}
         state={state}
-        promptKey={session.getPromptKey()}
+        promptKey={getPromptKey(mode, state.question)}
         onSelect={session.selectChoice}
       />
       {state.isFinished && (

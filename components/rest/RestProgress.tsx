@@ -1,5 +1,6 @@
 import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { useAppStore, useLocale } from '../hooks/useAppStore';
 import { useClockValue } from '../hooks/useClockValue';
 import { Artboard, Layer, SceneryLayer, type Point } from '../scenery/Artboard';
@@ -14,7 +15,7 @@ const DOT_FRACTIONS = Array.from({ length: 9 }, (_, index) => (index + 1) / 10);
 export function RestProgress({ width }: { width: number }): ReactNode {
   const { services, timer } = useAppStore();
   const { t, isRtl } = useLocale();
-  const totalMinutes = (timer.table.getState().rest?.durationMs ?? 0) / 60_000;
+  const totalMinutes = useStore(timer.table, ({ rest }) => (rest?.durationMs ?? 60_000) / 60_000);
   const remainingMinutes = useClockValue(
     useCallback(() => {
       const remainingMs = (timer.table.getState().rest?.endsAt ?? 0) - services.clock.getWallTime();

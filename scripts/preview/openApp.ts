@@ -48,7 +48,7 @@ export async function openApp(
     const control = typeof target === 'string' ? findControl(target) : target;
     await control.waitFor();
     await page.waitForTimeout(TAP_GUARD_MS + 100);
-    await control.click();
+    await control.tap();
   }
 
   async function solveGateEquation(): Promise<string> {

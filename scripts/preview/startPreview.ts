@@ -28,7 +28,7 @@ export function exportPreview(): void {
 export async function startPreview(): Promise<Preview> {
   const browser = await chromium.launch({
     executablePath: findChromium(),
-    args: ['--autoplay-policy=no-user-gesture-required'],
+    args: ['--autoplay-policy=no-user-gesture-required', '--disable-gpu', '--disable-software-rasterizer'],
   });
   const server = createServer(sirv(OUTPUT_DIRECTORY, { single: true, maxAge: 3600 })).listen(0, '127.0.0.1');
   await once(server, 'listening');

@@ -26,8 +26,11 @@ export interface QuizSession {
   resume(): void;
   pause(): void;
   selectChoice(choice: Species): void;
-  /** The clip that asks the current question. */
-  getPromptKey(): ClipKey;
+}
+
+/** The clip that asks `question`. */
+export function getPromptKey(mode: QuizMode, { target }: Question): ClipKey {
+  return mode === 'picture' ? `prompts/${target.id}` : 'phrases/silhouetteQuestion';
 }
 
 export function createQuizSession(app: AppStore, mode: QuizMode, speciesList: readonly Species[]): QuizSession {
@@ -51,10 +54,6 @@ export function createQuizSession(app: AppStore, mode: QuizMode, speciesList: re
   let lastPraiseKey: ClipKey | undefined;
   let cancelAdvance: (() => void) | undefined;
 
-  function getPromptKey(): ClipKey {
-    return mode === 'picture' ? `prompts/${state.getState().question.target.id}` : 'phrases/silhouetteQuestion';
-  }
-
   function advanceQuestion(): void {
     const { questionIndex, correctCount } = state.getState();
     const nextIndex = questionIndex + 1;
@@ -65,7 +64,7 @@ export function createQuizSession(app: AppStore, mode: QuizMode, speciesList: re
     }
     state.setState({ questionIndex: nextIndex, question: questions[nextIndex], wrongChoices: [], isSolved: false });
     input.ignoreTapsBriefly();
-    audio.speak([getPromptKey()]);
+    audio.speak([getPromptKey(mode, questions[nextIndex])]);
   }
 
   function praiseAndAdvance(target: Species): void {
@@ -79,12 +78,11 @@ export function createQuizSession(app: AppStore, mode: QuizMode, speciesList: re
 
   return {
     state,
-    getPromptKey,
     resume() {
-      const { isSolved, isFinished } = state.getState();
+      const { question, isSolved, isFinished } = state.getState();
       if (isFinished) return;
       if (isSolved) advanceQuestion();
-      else audio.speak([mode === 'picture' ? 'phrases/quiz' : 'phrases/silhouetteQuiz', getPromptKey()]);
+      else audio.speak([mode === 'picture' ? 'phrases/quiz' : 'phrases/silhouetteQuiz', getPromptKey(mode, question)]);
     },
     pause: () => cancelAdvance?.(),
     selectChoice(choice) {
