@@ -21,6 +21,8 @@ const ROUTES: Record<ActivityName, Href> = {
   collection: '/collection',
 };
 
+/** In design units. A label can be wider than its picture. */
+const LABEL_OVERHANG = 20;
 const MIN_SHELF_HEIGHT = 400;
 
 export const HomeTiles = memo(function HomeTiles(): ReactNode {
@@ -39,7 +41,13 @@ export const HomeTiles = memo(function HomeTiles(): ReactNode {
         {ACTIVITIES.map((activity) => {
           const { x, y, width } = tiles[activity];
           return (
-            <Layer key={activity} x={isRtl ? size.width - x : x} y={y} width={width}>
+            <Layer
+              key={activity}
+              x={isRtl ? size.width - x : x}
+              y={y}
+              width={width + 2 * LABEL_OVERHANG}
+              height={width}
+            >
               <HomeTile activity={activity} width={width * scale} scale={scale} labelBox={labelBox} />
             </Layer>
           );

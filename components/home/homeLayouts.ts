@@ -18,7 +18,7 @@ interface HomeLayout {
 
 export const TREE_LAYOUT: HomeLayout = {
   size: { width: 390, height: 650 },
-  labelBox: { width: 176, lineCount: 1 },
+  labelBox: { width: 168, lineCount: 1 },
   backdrop: [{ name: 'home-tree', x: 195, y: 420, width: 520 }],
   tiles: {
     encyclopedia: { x: 195, y: 142, width: 310 },

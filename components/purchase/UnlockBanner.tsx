@@ -5,19 +5,23 @@ import { BeetleImage } from '../beetle/BeetleImage';
 import { FEATURED } from '../beetle/featuredSpecies';
 import { useIsUnlocked, useLocale } from '../hooks/useAppStore';
 import { ParentIcon } from '../parent/ParentIcon';
+import { useColumnWidth } from '../parent/ParentScreen';
 import { Scenery } from '../scenery/Scenery';
 import { colors, radii, spacing } from '../theme';
 import { TapTarget } from '../ui/TapTarget';
 import { Text } from '../ui/Text';
 
+const ART_WIDTH = 112;
+
 export function UnlockBanner({ onPress }: { onPress(): void }): ReactNode {
   const { t } = useLocale();
   const isUnlocked = useIsUnlocked();
+  const textWidth = useColumnWidth() - ART_WIDTH - 2 * spacing.lg;
   const title = t(isUnlocked ? 'purchase.ownedTitle' : 'purchase.title');
   return (
     <TapTarget label={title} onPress={onPress} style={({ pressed }) => [styles.banner, pressed && styles.pressed]}>
       <View style={styles.text}>
-        <Text variant="parentTitle" size={22} color={colors.text.onDark}>
+        <Text variant="parentTitle" size={22} color={colors.text.onDark} fit={{ width: textWidth, lineCount: 4 }}>
           {title}
         </Text>
         <Text variant="caption" color={colors.text.onDark}>
@@ -51,7 +55,7 @@ const styles = StyleSheet.create({
   text: { flex: 1, padding: spacing.lg, gap: 2 },
   action: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.sm },
   actionText: { flexShrink: 1 },
-  art: { width: 112, alignItems: 'center', justifyContent: 'center' },
+  art: { width: ART_WIDTH, alignItems: 'center', justifyContent: 'center' },
   leaf: { position: 'absolute', start: -12, transform: [{ rotate: '24deg' }] },
   beetle: { transform: [{ rotate: '-20deg' }] },
 });

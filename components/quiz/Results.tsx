@@ -25,6 +25,7 @@ const STAR_FRAMES = [
   { x: 170, y: 66, width: 132 },
   { x: 282, y: 88, width: 100 },
 ];
+const MAX_COLUMN_WIDTH = 500;
 const BUTTONS_HEIGHT = 150;
 /** The header is empty, so the content rises into it. */
 const RISE = 40;
@@ -34,7 +35,7 @@ export function Results({ mode, starCount }: { mode: QuizMode; starCount: StarCo
   const { t } = useLocale();
   const navigator = useNavigator();
   const { contentWidth, contentHeight, isLandscape } = useViewport();
-  const columnWidth = (isLandscape ? contentWidth / 2 : contentWidth) - spacing.lg;
+  const columnWidth = Math.min(MAX_COLUMN_WIDTH, (isLandscape ? contentWidth / 2 : contentWidth) - spacing.lg);
   const artHeight = contentHeight + RISE - BUTTONS_HEIGHT;
   const starsScale = fitScale(STARS_SIZE, columnWidth, isLandscape ? artHeight : artHeight * 0.4);
   const stumpScale = fitScale(STUMP_SIZE, columnWidth, isLandscape ? contentHeight : artHeight * 0.56);
@@ -64,10 +65,10 @@ export function Results({ mode, starCount }: { mode: QuizMode; starCount: StarCo
         <Stars starCount={starCount} scale={starsScale} />
         {!isLandscape && stump}
         <View style={styles.buttons}>
-          <Captioned caption={t('common.home')} width={132}>
+          <Captioned caption={t('common.home')} width={140} hasBacking>
             <HomeButton size={targets.primary} />
           </Captioned>
-          <Captioned caption={t('results.playAgain')} width={132}>
+          <Captioned caption={t('results.playAgain')} width={140} hasBacking>
             <RoundButton
               label={t('results.playAgain')}
               icon="replay"
@@ -129,5 +130,5 @@ const styles = StyleSheet.create({
     marginTop: -RISE,
   },
   stars: { height: '66%' },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
+  buttons: { flexDirection: 'row' },
 });

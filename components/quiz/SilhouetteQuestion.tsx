@@ -14,7 +14,7 @@ import { ChoiceTile, type QuestionProps } from './ChoiceTile';
 import { getBubbleHeight, PromptBubble } from './PromptBubble';
 
 /** The leaf without its stalk, which the bubble covers, and its tip, which reaches into the canopy. */
-const LEAF_SIZE = { width: 340, height: 296 };
+const LEAF_SIZE = { width: 340, height: 318 };
 const NAME_HEIGHT = 48;
 const SPEAKER_HEIGHT = 69;
 
@@ -77,11 +77,11 @@ function BacklitLeaf({
   scale: number;
 }): ReactNode {
   const { t, getSpeciesText } = useLocale();
-  const frame = { x: 170, y: 160, width: 246 };
+  const frame = { x: 170, y: 182, width: 246 };
   return (
     <View accessible role="img" aria-label={isRevealed ? getSpeciesText(speciesId, 'name') : t('quiz.silhouette')}>
       <Artboard size={LEAF_SIZE} scale={scale}>
-        <SceneryLayer name="leaf-backlit" x={170} y={150} width={340} />
+        <SceneryLayer name="leaf-backlit" x={170} y={172} width={340} />
         <BeetleLayer speciesId={speciesId} variant="silhouette" {...frame} />
         {isRevealed && (
           <Layer {...frame}>

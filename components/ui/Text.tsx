@@ -5,6 +5,7 @@ import type { Language } from '../../store/i18n/languages';
 import { useLocale } from '../hooks/useAppStore';
 import { useViewport } from '../hooks/useViewport';
 import { colors, textVariants, type TextVariant } from '../theme';
+import { breakLines } from './breakLines';
 import { fitFontSize, type TextBox } from './fitFontSize';
 
 export const MAX_CHILD_FONT_SCALE = 1.2;
@@ -48,9 +49,9 @@ export function Text({
   const tokens = textVariants[variant];
   const maxFontScale = tokens.audience === 'child' || fit ? MAX_CHILD_FONT_SCALE : undefined;
   const maxSize = size ?? tokens.size;
-  const fontSize = fit
-    ? fitFontSize(children, maxSize, { ...fit, width: fit.width / Math.min(fontScale, MAX_CHILD_FONT_SCALE) })
-    : maxSize;
+  const { text, fontSize, maxWidth } = fit
+    ? fitText(children, maxSize, fit, Math.min(fontScale, MAX_CHILD_FONT_SCALE))
+    : { text: children, fontSize: maxSize, maxWidth: undefined };
   const lineHeightRatio = Math.max(tokens.lineHeight / tokens.size, MIN_LINE_HEIGHT_RATIOS[language] ?? 0);
   // On both phones `left` means the start of the line.
   const startAlignment = isRtl && Platform.OS === 'web' ? 'right' : 'left';
@@ -58,6 +59,7 @@ export function Text({
   return (
     <NativeText
       role={isHeading ? 'heading' : undefined}
+      lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={maxFontScale}
       style={[
         {
@@ -65,14 +67,26 @@ export function Text({
           fontSize,
           fontFamily: (font ?? fontsByLanguage[language][tokens.font]).family,
           lineHeight: Math.round(fontSize * lineHeightRatio),
-          maxWidth: fit?.width,
+          maxWidth,
           textAlign: isCentered ? 'center' : startAlignment,
           writingDirection: isRtl ? 'rtl' : 'ltr',
         },
         style,
       ]}
     >
-      {children}
+      {text}
     </NativeText>
   );
+}
+
+function fitText(
+  text: string,
+  maxSize: number,
+  { width, lineCount }: TextBox,
+  fontScale: number,
+): { text: string; fontSize: number; maxWidth: number } {
+  const fontSize = fitFontSize(text, maxSize, { width: width / fontScale, lineCount });
+  const emSize = fontSize * fontScale;
+  const broken = breakLines(text, width / emSize, lineCount);
+  return { text: broken.text, fontSize, maxWidth: broken.lineWidth * emSize };
 }

@@ -4,7 +4,7 @@ const SINGLE_LINE_SCALE = 0.75;
 /** Small text wraps instead of shrinking below this, so that neighbouring labels look alike. */
 const COMFORTABLE_FONT_SIZE = 17;
 
-const FULL_WIDTH_PATTERN = /[\u2E80-\uD7FF\uFF00-\uFFEF]/;
+export const FULL_WIDTH_PATTERN = /[\u2E80-\uD7FF\uFF00-\uFFEF]/;
 /** A full-width character, or a word with the space or hyphen that follows it. A line can break after either. */
 const SEGMENT_PATTERN = /[\u2E80-\uD7FF\uFF00-\uFFEF]|[^ \-\u2E80-\uD7FF\uFF00-\uFFEF]*[ -]?/g;
 
@@ -43,7 +43,7 @@ function countLines(segments: readonly string[], lineWidth: number): number {
 }
 
 /** In ems, slightly above the advance widths of the bundled bold fonts. */
-function estimateWidth(text: string): number {
+export function estimateWidth(text: string): number {
   return [...text].reduce((width, character) => width + estimateCharacterWidth(character), 0);
 }
 

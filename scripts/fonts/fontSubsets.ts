@@ -1,12 +1,6 @@
 import { getLanguageText, OPTIONAL_SYMBOLS, PRINTABLE_ASCII } from './languageText';
-import {
-  LANGUAGE_NAMES,
-  LANGUAGES,
-  SCIENTIFIC_NAME_TYPEFACE,
-  TYPEFACES,
-  type Language,
-  type Typeface,
-} from './typefaces';
+import { NATIVE_LANGUAGE_NAMES, LANGUAGES, type Language } from '../../store/i18n/languages';
+import { SCIENTIFIC_NAME_TYPEFACE, TYPEFACES, type Typeface } from './typefaces';
 
 export const FONT_DIRECTORY = 'assets/fonts';
 
@@ -40,7 +34,7 @@ export function listFontSubsets(): FontSubset[] {
   for (const language of LANGUAGES) {
     const text = getLanguageText(language) + OPTIONAL_SYMBOLS;
     for (const typeface of Object.values(TYPEFACES[language])) addText(getFamily(typeface), typeface, text);
-    addText(getLanguageNameFamily(language), TYPEFACES[language].child, LANGUAGE_NAMES[language]);
+    addText(getLanguageNameFamily(language), TYPEFACES[language].child, NATIVE_LANGUAGE_NAMES[language]);
   }
   addText(getFamily(SCIENTIFIC_NAME_TYPEFACE), SCIENTIFIC_NAME_TYPEFACE, PRINTABLE_ASCII);
   return [...subsets.values()];

@@ -1,6 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 
-import { LANGUAGE_NAMES, type Language } from './typefaces';
+import { NATIVE_LANGUAGE_NAMES, type Language } from '../../store/i18n/languages';
 
 export const PRINTABLE_ASCII = String.fromCharCode(...Array.from({ length: 95 }, (_, index) => 0x20 + index));
 
@@ -44,7 +44,7 @@ export function getLanguageText(language: Language): string {
   return [
     PRINTABLE_ASCII,
     COMMON_SYMBOLS,
-    LANGUAGE_NAMES[language],
+    NATIVE_LANGUAGE_NAMES[language],
     ...readTranslations(language),
     ...locales.flatMap(formatNumbers),
     ...locales.flatMap(formatDates),

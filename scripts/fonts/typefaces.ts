@@ -1,19 +1,4 @@
-export const LANGUAGE_NAMES = {
-  ja: '日本語',
-  en: 'English',
-  'zh-Hans': '简体中文',
-  'zh-Hant': '繁體中文',
-  ko: '한국어',
-  es: 'Español',
-  fr: 'Français',
-  de: 'Deutsch',
-  pt: 'Português',
-  ar: 'العربية',
-};
-
-export type Language = keyof typeof LANGUAGE_NAMES;
-
-export const LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[];
+import type { Language } from '../../store/i18n/languages';
 
 export interface Typeface {
   /** The package's name inside the `@expo-google-fonts` scope. */

@@ -14,6 +14,8 @@ import { measurePage, type PageMeasurements } from './measurePage';
 
 /** Long enough for a screen's entrance animations to end. */
 const SETTLE_MS = 750;
+/** In a browser, expo-audio leaves this rejection unhandled when a clip is stopped before it has loaded. */
+const STOPPED_CLIP_MESSAGE = 'The play() request was interrupted';
 /** German has the longest words and Arabic is mirrored. */
 const WIDE_LANGUAGES: readonly Language[] = ['de', 'ar'];
 const PORTRAIT_PHONES: readonly DeviceName[] = ['phone', 'smallPhone'];
@@ -44,7 +46,10 @@ async function runFlow(flowName: string, language: Language, deviceName: DeviceN
   const errors: string[] = [];
   let allowsErrors = false;
   page.on('console', (message) => message.type() === 'error' && errors.push(`console error: ${message.text()}`));
-  page.on('pageerror', (error) => errors.push(`uncaught error: ${error.message}`));
+  page.on(
+    'pageerror',
+    ({ message }) => !message.startsWith(STOPPED_CLIP_MESSAGE) && errors.push(`uncaught error: ${message}`),
+  );
 
   async function capture(state: string): Promise<void> {
     await page.waitForTimeout(SETTLE_MS);
@@ -82,7 +87,8 @@ async function runFlow(flowName: string, language: Language, deviceName: DeviceN
   await page.context().close();
 }
 
-const limit = pLimit(availableParallelism());
+// A flow spends much of its time waiting, so even two cores keep up with three.
+const limit = pLimit(Math.max(3, availableParallelism()));
 const runs = LANGUAGES.filter((language) => options.language?.includes(language) ?? true).flatMap((language) =>
   (Object.keys(DEVICES) as DeviceName[])
     .filter(

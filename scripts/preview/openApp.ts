@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import type { Locator, Page } from 'playwright-core';
+import { createSeededRandom } from '../../dev/seededRandom';
 import type { InterfaceStrings, LanguagePack } from '../../store/i18n/languageLoaders';
 import type { Language } from '../../store/i18n/languages';
 import { TAP_GUARD_MS } from '../../store/input/createInput';
@@ -38,6 +39,8 @@ export async function openApp(
   const page = await preview.browser.newPage({ viewport: device, deviceScaleFactor, hasTouch: true });
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: device.insets });
+  // The same quiz questions on every run.
+  await page.addInitScript(`Math.random = (${createSeededRandom})(1)`);
   const strings: InterfaceStrings = JSON.parse(readFileSync(`assets/locales/${language}.json`, 'utf8'));
 
   function findControl(label: string): Locator {

@@ -1,7 +1,8 @@
 import { parseArgs } from 'node:util';
 
 import { createIndexSource } from './createIndexSource';
-import { LANGUAGES, parseLanguage, type Language } from './languages';
+import { LANGUAGES, type Language } from '../../store/i18n/languages';
+import { parseLanguage } from './languages';
 import { loadClips } from './loadClips';
 import { getLanguagePaths } from './paths';
 import { renderClips } from './renderClips';

@@ -1,6 +1,4 @@
-export const LANGUAGES = ['ja', 'en', 'zh-Hans', 'zh-Hant', 'ko', 'es', 'fr', 'de', 'pt', 'ar'] as const;
-
-export type Language = (typeof LANGUAGES)[number];
+import { LANGUAGES, type Language } from '../../store/i18n/languages';
 
 /** The engines of these languages cannot read the display text reliably. */
 export const LANGUAGES_REQUIRING_PRONUNCIATION: readonly Language[] = ['ja', 'zh-Hans', 'zh-Hant', 'ar'];

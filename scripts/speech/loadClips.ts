@@ -1,5 +1,6 @@
 import { readJson, readOptionalRecord } from './files';
-import { LANGUAGES_REQUIRING_PRONUNCIATION, type Language } from './languages';
+import type { Language } from '../../store/i18n/languages';
+import { LANGUAGES_REQUIRING_PRONUNCIATION } from './languages';
 import { getLanguagePaths } from './paths';
 import { resolveClips, type Clip } from './resolveClips';
 

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import type { Language } from './languages';
+import type { Language } from '../../store/i18n/languages';
 
 export interface LanguagePaths {
   content: string;

@@ -1,7 +1,7 @@
 import { readFileSync, rmSync } from 'node:fs';
 
 import { calculateHash, readOptionalRecord, writeFileWithDirectory } from './files';
-import type { Language } from './languages';
+import type { Language } from '../../store/i18n/languages';
 import { loadClips } from './loadClips';
 import { calculateInputHash, getClipStatus, readFileHash, type ClipStatus, type Manifest } from './manifest';
 import { getLanguagePaths, type LanguagePaths } from './paths';

@@ -84,5 +84,6 @@ function hasStoppedEarly({
   currentTime,
 }: AudioStatus): boolean {
   const isAtEnd = didJustFinish || (duration > 0 && currentTime >= duration);
-  return isLoaded && !playing && !isBuffering && !isAtEnd;
+  // A clip that has just loaded can report that it is not playing yet.
+  return isLoaded && currentTime > 0 && !playing && !isBuffering && !isAtEnd;
 }

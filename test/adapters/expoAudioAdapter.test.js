@@ -174,6 +174,14 @@ describe('an interruption', () => {
     expect(onInterruption).not.toHaveBeenCalled();
   });
 
+  test('is not reported for a clip that has loaded and not yet advanced', () => {
+    const { player, onInterruption } = startClip();
+
+    player.changeState({ playing: false, currentTime: 0 });
+
+    expect(onInterruption).not.toHaveBeenCalled();
+  });
+
   test('is not reported when the app stops the clip', () => {
     const { output, player, onInterruption } = startClip();
 

@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import allSpecies from '../../assets/content/species.json';
+import { LANGUAGES } from '../../store/i18n/languages';
 
-const LANGUAGES = ['ja', 'en', 'zh-Hans', 'zh-Hant', 'ko', 'es', 'fr', 'de', 'pt', 'ar'];
 const TRANSLATED_LANGUAGES = LANGUAGES.filter((language) => language !== 'en');
 const TEXT_FIELDS = ['name', 'quizPrompt', 'distribution', 'caseTip', 'foodTip', 'tempTip', 'careNotes', 'funFact'];
 const ALLOWED_VALUES = {

@@ -2,9 +2,11 @@ import { readdirSync, statSync } from 'node:fs';
 
 import { openSync } from 'fontkit';
 
+import { textVariants } from '../../components/theme';
 import { FONT_DIRECTORY, getFamily, getFontFile, getLanguageNameFamily } from '../../scripts/fonts/fontSubsets';
 import { getLanguageText, PRINTABLE_ASCII } from '../../scripts/fonts/languageText';
-import { LANGUAGE_NAMES, LANGUAGES, SCIENTIFIC_NAME_TYPEFACE, TYPEFACES } from '../../scripts/fonts/typefaces';
+import { NATIVE_LANGUAGE_NAMES, LANGUAGES } from '../../store/i18n/languages';
+import { SCIENTIFIC_NAME_TYPEFACE, TYPEFACES } from '../../scripts/fonts/typefaces';
 
 const MAX_TOTAL_BYTES = 4_000_000;
 const INVISIBLE_CHARACTER = /[\p{White_Space}\p{Format}]/u;
@@ -32,7 +34,7 @@ describe.each(LANGUAGES)('%s', (language) => {
   });
 
   test("the language name font has a glyph for every character of the language's name", () => {
-    expect(findMissingCharacters(getLanguageNameFamily(language), LANGUAGE_NAMES[language])).toEqual([]);
+    expect(findMissingCharacters(getLanguageNameFamily(language), NATIVE_LANGUAGE_NAMES[language])).toEqual([]);
   });
 });
 
@@ -66,3 +68,12 @@ test('the fonts total at most 4 MB', () => {
 
   expect(totalBytes).toBeLessThanOrEqual(MAX_TOTAL_BYTES);
 });
+
+test.each(Object.entries(textVariants))(
+  'the %s line height holds the ascent and descent of its Latin font',
+  (_name, variant) => {
+    const { ascent, descent, lineGap, unitsPerEm } = openFont(getFamily(TYPEFACES.en[variant.font]));
+
+    expect((ascent - descent + lineGap) / unitsPerEm).toBeLessThanOrEqual(variant.lineHeight / variant.size);
+  },
+);

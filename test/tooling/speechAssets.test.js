@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import voiceCredits from '../../assets/content/voiceCredits.json';
 import { readJson } from '../../scripts/speech/files';
-import { LANGUAGES } from '../../scripts/speech/languages';
+import { LANGUAGES } from '../../store/i18n/languages';
 import { loadClips } from '../../scripts/speech/loadClips';
 import { getClipStatus } from '../../scripts/speech/manifest';
 import { getLanguagePaths } from '../../scripts/speech/paths';

@@ -1,4 +1,4 @@
-import type { Language } from '../languages';
+import type { Language } from '../../../store/i18n/languages';
 import { createEspeakVoice, respellArabic } from './espeak';
 import { festivalVoice } from './festival';
 import { mandarinVoice } from './mandarin/mandarinVoice';
