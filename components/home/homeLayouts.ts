@@ -17,7 +17,7 @@ interface HomeLayout {
 }
 
 export const TREE_LAYOUT: HomeLayout = {
-  size: { width: 390, height: 650 },
+  size: { width: 390, height: 656 },
   labelBox: { width: 168, lineCount: 1 },
   backdrop: [{ name: 'home-tree', x: 195, y: 420, width: 520 }],
   tiles: {
