@@ -68,6 +68,13 @@ export function SizeLevelGauge({ speciesId, width }: { speciesId: string; width:
                 { width: size * scale, height: size * scale, marginStart: GAP * scale },
               ]}
             >
+              {index === level && (
+                <View style={styles.partialDisc}>
+                  <View
+                    style={[styles.fill, { height: `${(100 * (feedCount % FEEDS_PER_LEVEL)) / FEEDS_PER_LEVEL}%` }]}
+                  />
+                </View>
+              )}
               <BeetleImage
                 speciesId={speciesId}
                 variant={index < level ? 'thumbnail' : 'silhouette'}
@@ -108,6 +115,13 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface.sand,
   },
   reachedDisc: { borderWidth: 3, borderColor: controlTones.primary.background, backgroundColor: colors.surface.size },
+  partialDisc: {
+    ...StyleSheet.absoluteFill,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: radii.round,
+  },
+  fill: { backgroundColor: colors.surface.grass },
   unreached: { opacity: 0.36 },
   star: { position: 'absolute', top: -12, end: -10 },
 });
