@@ -49,7 +49,8 @@ export function estimateWidth(text: string): number {
 
 function estimateCharacterWidth(character: string): number {
   if (FULL_WIDTH_PATTERN.test(character)) return 1.02;
-  if (" iljtfrI.,'’!-".includes(character)) return 0.35;
+  if (" iljI.,'’!".includes(character)) return 0.32;
+  if ('tfr-'.includes(character)) return 0.42;
   if ('mwMW'.includes(character)) return 0.88;
   return character === character.toLowerCase() ? 0.58 : 0.66;
 }
