@@ -4,7 +4,7 @@ import type { AppStore } from '../../store/createAppStore';
 import type { Locale } from '../../store/i18n/createLocale';
 import { getProgress, type BeetleProgress } from '../../store/progress/progressRules';
 import type { SettingsData } from '../../store/settings/createSettings';
-import { StoreContext } from '../providers/StoreProvider';
+import { LocaleContext, ReducedMotionContext, StoreContext } from '../providers/StoreProvider';
 
 export function useAppStore(): AppStore {
   const store = use(StoreContext);
@@ -13,8 +13,9 @@ export function useAppStore(): AppStore {
 }
 
 export function useLocale(): Locale {
-  const { localization } = useAppStore();
-  return useStore(localization.state, localization.getLocale);
+  const locale = use(LocaleContext);
+  if (!locale) throw new Error('useLocale was called outside StoreProvider');
+  return locale;
 }
 
 export function useSetting<Key extends keyof SettingsData>(key: Key): SettingsData[Key] {
@@ -26,7 +27,7 @@ export function useIsUnlocked(): boolean {
 }
 
 export function useIsReducedMotion(): boolean {
-  return useStore(useAppStore().device.state, (device) => device.isReducedMotion);
+  return use(ReducedMotionContext);
 }
 
 /** Re-renders only when the selected value of this species changes. */
