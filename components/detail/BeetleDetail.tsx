@@ -36,7 +36,6 @@ export function BeetleDetail({ species, onMove }: BeetleDetailProps): ReactNode 
   const stageHeight = isLandscape ? height : Math.max(MIN_STAGE_HEIGHT, height - insets.bottom - PANEL_HEIGHT);
   const endInset = isLandscape ? insets.side : 0;
   const feed = lastFeed?.speciesId === species.id ? lastFeed : undefined;
-  const stage = <Stage species={species} feed={feed} width={stageWidth} height={stageHeight} onMove={handleMove} />;
 
   // A finished feed is forgotten, or a rotation would remount the stage and replay it.
   useEffect(() => {
@@ -52,9 +51,15 @@ export function BeetleDetail({ species, onMove }: BeetleDetailProps): ReactNode 
 
   function handleFeed(): void {
     const outcome = feedBeetle(app, species.id);
-    if (outcome !== 'full')
-      setLastFeed({ speciesId: species.id, outcome, sequenceNumber: (feed?.sequenceNumber ?? 0) + 1 });
+    if (outcome === 'full') return;
+    setLastFeed((previous) => ({
+      speciesId: species.id,
+      outcome,
+      sequenceNumber: (previous?.sequenceNumber ?? 0) + 1,
+    }));
   }
+
+  const stage = <Stage species={species} feed={feed} width={stageWidth} height={stageHeight} onMove={handleMove} />;
 
   return (
     <View style={styles.screen}>

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import type { Species } from '../../store/catalog/catalog';
 import { getImageMetadata } from '../../store/catalog/images';
 import { calculateSizeLevel, MAX_SIZE_LEVEL } from '../../store/progress/progressRules';
 import { BeetleImage } from '../beetle/BeetleImage';
-import { useBeetleProgress } from '../hooks/useAppStore';
+import { useBeetleProgress, useIsReducedMotion } from '../hooks/useAppStore';
 import { Artboard, Layer } from '../scenery/Artboard';
 import { Confetti } from '../scenery/Confetti';
 import { Scenery } from '../scenery/Scenery';
@@ -15,6 +15,7 @@ import type { Feed } from './Stage';
 export const BEETLE_SIZE = 380;
 const GROWTH_PER_LEVEL = 18;
 const FEED_DURATION_MS = 900;
+const GROWTH_TRANSITION = { transitionProperty: 'transform', transitionDuration: 600 } as const;
 
 interface FeedingBeetleProps {
   species: Species;
@@ -26,12 +27,21 @@ interface FeedingBeetleProps {
 export function FeedingBeetle({ species, feed, scale }: FeedingBeetleProps): ReactNode {
   const sizeLevel = useBeetleProgress(species.id, ({ feedCount }) => calculateSizeLevel(feedCount));
   const growth = 1 - ((MAX_SIZE_LEVEL - sizeLevel) * GROWTH_PER_LEVEL) / BEETLE_SIZE;
-  const growthStyle = useAnimatedStyle(() => ({ transform: [{ scale: withTiming(growth, { duration: 600 }) }] }));
+  const isReducedMotion = useIsReducedMotion();
+  // Successive feeds nod in opposite directions, which restarts the animation.
+  const nodAngle = feed && feed.sequenceNumber % 2 === 0 ? 3 : -3;
   return (
-    <Animated.View testID="growing-beetle" style={growthStyle}>
+    <Animated.View
+      testID="growing-beetle"
+      style={[{ transform: [{ scale: growth }] }, !isReducedMotion && GROWTH_TRANSITION]}
+    >
       <Artboard size={{ width: BEETLE_SIZE, height: BEETLE_SIZE }} scale={scale}>
         <Keyframes durationMs={3200} isLooping scale={[1, 1.015, 1]}>
-          <Keyframes durationMs={FEED_DURATION_MS} playKey={feed?.sequenceNumber ?? 0} rotate={[0, 0, -3, 0, -3, 0]}>
+          <Keyframes
+            durationMs={FEED_DURATION_MS}
+            isPlaying={feed !== undefined}
+            rotate={[0, 0, nodAngle, 0, nodAngle, 0]}
+          >
             <BeetleImage speciesId={species.id} variant="large" size={BEETLE_SIZE * scale} />
           </Keyframes>
         </Keyframes>
@@ -66,6 +76,7 @@ function FeedEffects({
       <Layer {...mouth} width={80}>
         <Keyframes
           durationMs={FEED_DURATION_MS}
+          easing="linear"
           opacity={[0, 1, 1, 1, 1, 0]}
           translateX={[startX, startX * 0.6, 0, 0, 0, 0]}
           translateY={[startY, startY * 0.1, 0, 0, 0, 0]}

@@ -1,12 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  ReduceMotion,
-  useAnimatedStyle,
-  useDerivedValue,
-  withTiming,
-  type DerivedValue,
-} from 'react-native-reanimated';
+import Animated, { type CSSTransitionProperties } from 'react-native-reanimated';
 import { BeetleImage } from '../beetle/BeetleImage';
 import { WoodSlice } from '../beetle/WoodSlice';
 import { useIsReducedMotion, useLocale } from '../hooks/useAppStore';
@@ -18,6 +12,19 @@ import { Text } from '../ui/Text';
 
 export const CARD_SIZE = { width: 330, height: 456 };
 
+const FLIP_DURATION_MS = 360;
+/** The faces change places halfway through the turn, when the card is seen edge-on. */
+const FLIP_TRANSITION: CSSTransitionProperties = {
+  transitionProperty: ['transform', 'opacity'],
+  transitionDuration: [FLIP_DURATION_MS, 1],
+  transitionDelay: [0, FLIP_DURATION_MS / 2],
+  transitionTimingFunction: 'ease-in-out',
+};
+const FADE_TRANSITION: CSSTransitionProperties = {
+  transitionProperty: 'opacity',
+  transitionDuration: FLIP_DURATION_MS,
+};
+
 interface CardFacesProps {
   speciesId: string;
   isFlipped: boolean;
@@ -26,17 +33,14 @@ interface CardFacesProps {
 
 export function CardFaces({ speciesId, isFlipped, scale }: CardFacesProps): ReactNode {
   const { getSpeciesText } = useLocale();
-  const flipProgress = useDerivedValue<number>(() =>
-    withTiming(isFlipped ? 1 : 0, { duration: 360, reduceMotion: ReduceMotion.Never }),
-  );
   return (
     <>
-      <CardFace side={0} flipProgress={flipProgress} isVisible={!isFlipped} scale={scale}>
+      <CardFace hiddenAngle={180} isVisible={!isFlipped} scale={scale}>
         <Scenery name="card-face" style={StyleSheet.absoluteFill} />
         <BeetleImage speciesId={speciesId} variant="large" size={306 * scale} />
       </CardFace>
       <Deferred>
-        <CardFace side={1} flipProgress={flipProgress} isVisible={isFlipped} scale={scale}>
+        <CardFace hiddenAngle={-180} isVisible={isFlipped} scale={scale}>
           <WoodSlice speciesId={speciesId} size={184 * scale} />
           <Text
             variant="display"
@@ -55,27 +59,25 @@ export function CardFaces({ speciesId, isFlipped, scale }: CardFacesProps): Reac
 }
 
 interface CardFaceProps extends PropsWithChildren {
-  /** The value of `flipProgress` at which this face is in front. */
-  side: 0 | 1;
-  flipProgress: DerivedValue<number>;
+  /** How far this face turns while the other is in front, in degrees. */
+  hiddenAngle: number;
   isVisible: boolean;
   scale: number;
 }
 
-function CardFace({ side, flipProgress, isVisible, scale, children }: CardFaceProps): ReactNode {
+function CardFace({ hiddenAngle, isVisible, scale, children }: CardFaceProps): ReactNode {
   const isReducedMotion = useIsReducedMotion();
-  const animatedStyle = useAnimatedStyle(() => {
-    const turn = flipProgress.get() - side;
-    return {
-      opacity: isReducedMotion ? 1 - Math.abs(turn) : Number(Math.abs(turn) < 0.5),
-      transform: [{ perspective: 1200 }, { rotateY: `${isReducedMotion ? 0 : turn * 180}deg` }],
-    };
-  });
+  const angle = isVisible || isReducedMotion ? 0 : hiddenAngle;
   const radius = radii.flashcard * scale;
   return (
     <Animated.View
       aria-hidden={!isVisible}
-      style={[styles.face, { padding: 10 * scale, borderRadius: radius }, animatedStyle]}
+      style={[
+        styles.face,
+        { padding: 10 * scale, borderRadius: radius },
+        { opacity: Number(isVisible), transform: [{ perspective: 1200 }, { rotateY: `${angle}deg` }] },
+        isReducedMotion ? FADE_TRANSITION : FLIP_TRANSITION,
+      ]}
     >
       <View style={[styles.picture, { borderRadius: radius * 0.7 }]}>{children}</View>
       <View

@@ -6,7 +6,7 @@ import { useLockedHint } from '../beetle/useLockedHint';
 import { useAppStore, useLocale } from '../hooks/useAppStore';
 import { useViewport } from '../hooks/useViewport';
 import { fitScale } from '../scenery/Artboard';
-import { spacing, targets } from '../theme';
+import { colors, spacing, targets } from '../theme';
 import { ChildScreen } from '../ui/ChildScreen';
 import { HomeButton } from '../ui/HomeButton';
 import { IdleCue } from '../ui/IdleCue';
@@ -32,6 +32,16 @@ export function FlashcardDeck({ session }: { session: FlashcardSession }): React
     ? fitScale(CARD_SIZE, contentWidth - 3.6 * targets.primary, contentHeight + LANDSCAPE_RISE - spacing.lg)
     : fitScale(CARD_SIZE, contentWidth - 56, contentHeight - CONTROLS_HEIGHT - spacing.xl);
 
+  function startAuto(): void {
+    session.startAuto();
+    input.ignoreTapsBriefly();
+  }
+
+  function stopAuto(): void {
+    session.stopAuto();
+    input.ignoreTapsBriefly();
+  }
+
   const hangingCard = <HangingCard card={card} scale={scale} onFlip={session.flipCard} onMove={session.moveCard} />;
   const previousButton = (
     <RoundButton
@@ -49,16 +59,6 @@ export function FlashcardDeck({ session }: { session: FlashcardSession }): React
   const autoButton = (
     <AutoButton isRunning={isAutoRunning} cardKey={species.id} onStart={startAuto} onLockedPress={showLockedHint} />
   );
-
-  function startAuto(): void {
-    session.startAuto();
-    input.ignoreTapsBriefly();
-  }
-
-  function stopAuto(): void {
-    session.stopAuto();
-    input.ignoreTapsBriefly();
-  }
 
   return (
     <>
@@ -92,7 +92,13 @@ export function FlashcardDeck({ session }: { session: FlashcardSession }): React
         </ChildScreen>
       </View>
       {/* While Auto runs, the whole screen is its Stop button. */}
-      {isAutoRunning && <TapTarget label={t('flashcards.stop')} style={StyleSheet.absoluteFill} onPress={stopAuto} />}
+      {isAutoRunning && (
+        <TapTarget
+          label={t('flashcards.stop')}
+          style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.dimmed]}
+          onPress={stopAuto}
+        />
+      )}
       {lockedHint}
     </>
   );
@@ -101,6 +107,7 @@ export function FlashcardDeck({ session }: { session: FlashcardSession }): React
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   inert: { pointerEvents: 'none' },
+  dimmed: { backgroundColor: colors.scrim, opacity: 0.2 },
   raised: { marginTop: -LANDSCAPE_RISE, zIndex: -1 },
   controls: { width: '100%', maxWidth: 520, flexDirection: 'row', justifyContent: 'space-evenly' },
 });

@@ -11,10 +11,11 @@ import { colors, radii } from '../theme';
 import { Direction } from '../ui/Direction';
 import { IdleCue } from '../ui/IdleCue';
 import { Keyframes } from '../ui/Keyframes';
-import { TapTarget } from '../ui/TapTarget';
+import { SpringTarget } from '../ui/SpringTarget';
 import { CARD_SIZE, CardFaces } from './CardFaces';
 
 const MIN_SWIPE_DISTANCE = 48;
+const CARD_DROP_DISTANCE = 6;
 
 interface HangingCardProps {
   card: FlashcardState;
@@ -78,15 +79,16 @@ export function HangingCard({
             translateX={[offset * nextSide * size.width * 0.6, 0]}
             style={styles.area}
           >
-            <TapTarget
+            <SpringTarget
               label={t('flashcards.flip')}
               aria-valuetext={getSpeciesText(species.id, 'name')}
-              style={size}
+              dropDistance={CARD_DROP_DISTANCE}
+              contentStyle={size}
               onPress={onFlip}
             >
               <CardFaces speciesId={species.id} isFlipped={isFlipped} scale={scale} />
               {!isFlipped && !isAutoRunning && <IdleCue />}
-            </TapTarget>
+            </SpringTarget>
             <Scenery name="peg" width={26 * scale} style={[styles.decoration, { top: -32 * scale }]} />
           </Keyframes>
         </Animated.View>

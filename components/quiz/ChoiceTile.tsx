@@ -32,7 +32,7 @@ export function ChoiceTile({ choice, state, size, onSelect }: ChoiceTileProps): 
   const label = isCorrect || isWrong ? t(isCorrect ? 'quiz.correctChoice' : 'quiz.wrongChoice', { name }) : name;
   return (
     <SpringTarget label={label} testID="quiz-choice" onPress={() => onSelect(choice)}>
-      <Keyframes playKey={isCorrect || isWrong} {...(isCorrect ? CORRECT_MOTION : WRONG_MOTION)}>
+      <Keyframes isPlaying={isCorrect || isWrong} {...(isCorrect ? CORRECT_MOTION : WRONG_MOTION)}>
         <WoodSlice speciesId={choice.id} size={size} appearance={isCorrect ? 'correct' : unansweredAppearance}>
           {isCorrect && <Badge kind="selected" size={Math.max(34, size * 0.28)} />}
           {/* The cue visits every remaining choice, so that it does not give the answer away. */}

@@ -59,7 +59,7 @@ export function BarChart({
             label={`${title}, ${descriptions[index]}`}
             testID="chart-bar"
             onPress={() => setSelectedIndex(index === selectedIndex ? undefined : index)}
-            style={[styles.column, index === selectedIndex && styles.selectedColumn]}
+            style={({ pressed }) => [styles.column, (pressed || index === selectedIndex) && styles.selectedColumn]}
           >
             <View style={styles.plot}>
               {value !== undefined && (

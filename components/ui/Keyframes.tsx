@@ -1,80 +1,91 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import Animated, {
-  cancelAnimation,
-  Easing,
-  ReduceMotion,
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useIsReducedMotion } from '../hooks/useAppStore';
 
-/** Values at equal intervals from the start of the animation to its end. */
-type Frames = readonly number[];
+type Frame = Pick<ViewStyle, 'opacity' | 'transform'>;
 
-interface KeyframesProps extends PropsWithChildren {
+/** Each track lists its values at equal intervals. Tracks that are used together have the same length. */
+interface MotionTracks {
+  scale?: readonly number[];
+  translateX?: readonly number[];
+  translateY?: readonly number[];
+  /** In degrees. */
+  rotate?: readonly number[];
+}
+
+interface KeyframesProps extends PropsWithChildren, MotionTracks {
+  /** Values at equal intervals. */
+  opacity?: readonly number[];
   durationMs: number;
   delayMs?: number;
+  /** Applies from each value to the next. */
+  easing?: 'ease-in-out' | 'linear';
   isLooping?: boolean;
-  /** The animation restarts when this changes, and waits at its first frame while this is 0 or `false`. */
-  playKey?: number | boolean | string;
-  opacity?: Frames;
-  scale?: Frames;
-  translateX?: Frames;
-  translateY?: Frames;
-  /** In degrees. */
-  rotate?: Frames;
+  /** While this is `false`, the children stay at the first values. */
+  isPlaying?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
 
-function sampleFrames(frames: Frames, progress: number): number {
-  'worklet';
-  const position = progress * (frames.length - 1);
-  const start = frames[Math.floor(position)];
-  return start + (frames[Math.ceil(position)] - start) * (position % 1);
-}
-
-/** Animates its children on the UI thread. With reduced motion only the opacity animates, and nothing loops. */
-export function Keyframes(props: KeyframesProps): ReactNode {
-  const { durationMs, delayMs = 0, isLooping, playKey = true, style, testID, children } = props;
-  const { opacity = [1], scale = [1], translateX = [0], translateY = [0], rotate = [0] } = props;
+/**
+ * Animates its children on the UI thread, and restarts when the values change.
+ * With reduced motion only the opacity animates, and nothing loops.
+ */
+export function Keyframes({
+  opacity = [],
+  durationMs,
+  delayMs = 0,
+  easing = 'ease-in-out',
+  isLooping = false,
+  isPlaying = true,
+  style,
+  testID,
+  children,
+  ...motionTracks
+}: KeyframesProps): ReactNode {
   const isReducedMotion = useIsReducedMotion();
-  const progress = useSharedValue(0);
-  const isPlaying = Boolean(playKey) && !(isLooping && isReducedMotion);
-
-  useEffect(() => {
-    progress.set(0);
-    if (!isPlaying) return;
-    // The system setting is applied below, where it leaves fades running.
-    const timing = withTiming(1, {
-      duration: durationMs,
-      easing: Easing.inOut(Easing.quad),
-      reduceMotion: ReduceMotion.Never,
-    });
-    progress.set(withDelay(delayMs, isLooping ? withRepeat(timing, -1) : timing, ReduceMotion.Never));
-    return () => cancelAnimation(progress);
-  }, [progress, playKey, isPlaying, isLooping, durationMs, delayMs]);
-
-  const animatedStyle = useAnimatedStyle(() => {
-    const motionProgress = isReducedMotion ? Number(isPlaying) : progress.get();
-    return {
-      opacity: sampleFrames(opacity, progress.get()),
-      transform: [
-        { translateX: sampleFrames(translateX, motionProgress) },
-        { translateY: sampleFrames(translateY, motionProgress) },
-        { rotate: `${sampleFrames(rotate, motionProgress)}deg` },
-        { scale: sampleFrames(scale, motionProgress) },
-      ],
-    };
-  });
+  const isAnimated = isPlaying && !(isLooping && isReducedMotion);
+  const fadeFrames = opacity.map((value) => ({ opacity: value }));
+  const motionFrames = listMotionFrames(motionTracks).slice(isAnimated && isReducedMotion ? -1 : 0);
+  const animations = [fadeFrames, motionFrames].filter((frames) => isAnimated && frames.length > 1);
 
   return (
-    <Animated.View style={[style, animatedStyle]} testID={testID}>
+    <Animated.View
+      testID={testID}
+      style={[
+        style,
+        fadeFrames[0],
+        motionFrames[0],
+        animations.length > 0 && {
+          animationName: animations.map(keyByPercentage),
+          animationDuration: durationMs,
+          animationDelay: delayMs,
+          animationTimingFunction: easing,
+          animationIterationCount: isLooping ? 'infinite' : 1,
+          animationFillMode: 'forwards',
+        },
+      ]}
+    >
       {children}
     </Animated.View>
+  );
+}
+
+function listMotionFrames({ scale = [], translateX = [], translateY = [], rotate = [] }: MotionTracks): Frame[] {
+  const frameCount = Math.max(scale.length, translateX.length, translateY.length, rotate.length);
+  return Array.from({ length: frameCount }, (_, index) => ({
+    transform: [
+      { translateX: translateX[index] ?? 0 },
+      { translateY: translateY[index] ?? 0 },
+      { rotate: `${rotate[index] ?? 0}deg` },
+      { scale: scale[index] ?? 1 },
+    ],
+  }));
+}
+
+function keyByPercentage(frames: readonly Frame[]): Record<string, Frame> {
+  return Object.fromEntries(
+    frames.map((frame, index) => [`${Math.round((100 * index) / (frames.length - 1))}%`, frame]),
   );
 }

@@ -1,10 +1,21 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
+import Animated, { cubicBezier, type CSSTransitionProperties } from 'react-native-reanimated';
 import { useIsReducedMotion } from '../hooks/useAppStore';
 import { TapTarget, type TapTargetProps } from './TapTarget';
 
 const PRESSED_SCALE = 0.95;
+const PRESS_TRANSITION: CSSTransitionProperties = {
+  transitionProperty: 'transform',
+  transitionDuration: 70,
+  transitionTimingFunction: 'ease-out',
+};
+/** Overshoots by a fifth, as a spring does. */
+const RELEASE_TRANSITION: CSSTransitionProperties = {
+  transitionProperty: 'transform',
+  transitionDuration: 450,
+  transitionTimingFunction: cubicBezier(0.4, 1.8, 0.5, 1),
+};
 
 export interface SpringTargetProps extends Omit<TapTargetProps, 'children'> {
   children: ReactNode;
@@ -24,21 +35,27 @@ export function SpringTarget({
   ...props
 }: SpringTargetProps): ReactNode {
   const isReducedMotion = useIsReducedMotion();
-  const depth = useSharedValue(0);
-  const animatedStyle = useAnimatedStyle(() => ({
-    transform: [
-      dropDistance ? { translateY: depth.get() * dropDistance } : { scale: 1 - depth.get() * (1 - PRESSED_SCALE) },
-    ],
-  }));
-
   return (
-    <TapTarget
-      {...props}
-      onPressIn={() => depth.set(isReducedMotion ? 1 : withTiming(1, { duration: 70 }))}
-      onPressOut={() => depth.set(isReducedMotion ? 0 : withSpring(0, { damping: 14, stiffness: 260, mass: 1 }))}
-    >
-      {underlay}
-      <Animated.View style={[contentStyle, animatedStyle]}>{children}</Animated.View>
+    <TapTarget {...props}>
+      {({ pressed }) => (
+        <>
+          {underlay}
+          <Animated.View
+            style={[
+              contentStyle,
+              getDepthStyle(pressed, dropDistance),
+              !isReducedMotion && (pressed ? PRESS_TRANSITION : RELEASE_TRANSITION),
+            ]}
+          >
+            {children}
+          </Animated.View>
+        </>
+      )}
     </TapTarget>
   );
+}
+
+function getDepthStyle(isPressed: boolean, dropDistance: number | undefined): ViewStyle {
+  if (dropDistance) return { transform: [{ translateY: isPressed ? dropDistance : 0 }] };
+  return { transform: [{ scale: isPressed ? PRESSED_SCALE : 1 }] };
 }

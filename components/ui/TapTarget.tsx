@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
+import { Platform, Pressable, type PressableProps } from 'react-native';
 import { useAppStore } from '../hooks/useAppStore';
+
+/** The browser preview otherwise shows the pressed state 50 ms later than a phone does. */
+const PRESS_DELAY_PROPS = Platform.OS === 'web' ? { delayPressIn: 0 } : undefined;
 
 export interface TapTargetProps extends Omit<PressableProps, 'onPress' | 'onLongPress' | 'aria-label'> {
   /** What a screen reader says. */
@@ -19,5 +22,5 @@ export function TapTarget({ label, onPress, role = 'button', ...props }: TapTarg
     onPress();
   }
 
-  return <Pressable {...props} role={role} aria-label={label} onPress={handlePress} />;
+  return <Pressable {...PRESS_DELAY_PROPS} {...props} role={role} aria-label={label} onPress={handlePress} />;
 }
