@@ -53,6 +53,16 @@ export function createExpoIapBilling(): Billing {
     return ownedProductIds;
   }
 
+  /** "Already owned" arrives without its transaction, and Play Billing also says it of one that awaits payment. */
+  async function resolveExistingPurchase(productId: string): Promise<BuyOutcome> {
+    const purchases = await listPurchases().catch((): Purchase[] => []);
+    purchases.filter(isOwned).forEach(rememberPurchase);
+    const isPending = purchases.some(
+      (purchase) => purchase.productId === productId && purchase.purchaseState === 'pending',
+    );
+    return isPending ? 'pending' : 'purchased';
+  }
+
   return {
     getProduct,
     listOwnedProductIds,
@@ -61,9 +71,7 @@ export function createExpoIapBilling(): Billing {
       const product = await getProduct(productId);
       if (product.outcome !== 'available') return product.outcome;
       const outcome = await openPaymentSheet(productId);
-      if (outcome !== 'alreadyOwned') return outcome;
-      // Play Billing also reports a product that still awaits payment as already owned.
-      return (await hasPendingPurchase(productId)) ? 'pending' : 'purchased';
+      return outcome === 'alreadyOwned' ? resolveExistingPurchase(productId) : outcome;
     },
     async restore() {
       // Offline, StoreKit's sync rejects without an error code and Play Billing answers from its cache.
@@ -76,8 +84,6 @@ export function createExpoIapBilling(): Billing {
       }
     },
     async acknowledgePurchase(productId) {
-      // "Already owned" arrives without a transaction, which only a query supplies.
-      if (!unacknowledgedPurchases.has(productId)) await listOwnedProductIds();
       const purchase = unacknowledgedPurchases.get(productId);
       if (!purchase) return;
       await finishTransaction({ purchase, isConsumable: false });
@@ -107,11 +113,6 @@ async function connectToStore(): Promise<void> {
 async function listPurchases(): Promise<Purchase[]> {
   await connectToStore();
   return getAvailablePurchases({ onlyIncludeActiveItemsIOS: false });
-}
-
-async function hasPendingPurchase(productId: string): Promise<boolean> {
-  const purchases = await listPurchases().catch((): Purchase[] => []);
-  return purchases.some((purchase) => purchase.productId === productId && purchase.purchaseState === 'pending');
 }
 
 async function getProduct(productId: string): Promise<ProductResult> {

@@ -171,6 +171,16 @@ describe('outside the Purchase screen', () => {
     expect(isAcknowledged(purchase)).toBe(true);
   });
 
+  test('queries the store once when an owner returns to the app', async () => {
+    addPurchase();
+    const store = await startRealBilling();
+    const queryPurchases = jest.spyOn(nativeModule, 'getAvailableItems').mockClear();
+
+    await resumeFromBackground(store);
+
+    expect(queryPurchases).toHaveBeenCalledTimes(1);
+  });
+
   test('unlocks and acknowledges an approval that arrives as an event', async () => {
     const store = await startRealBilling();
     const purchase = addPurchase();
