@@ -7,6 +7,7 @@ import { useLocale } from '../../components/hooks/useAppStore';
 import { Group } from '../../components/parent/Group';
 import { ParentScreen } from '../../components/parent/ParentScreen';
 import { colors, spacing } from '../../components/theme';
+import { Deferred } from '../../components/ui/Deferred';
 import { Direction } from '../../components/ui/Direction';
 import { Text } from '../../components/ui/Text';
 
@@ -22,13 +23,15 @@ export default function CreditsScreen(): ReactNode {
           {t('credits.contentBody')}
         </Text>
       </Group>
-      {GROUPS.map((group) => (
-        <Group key={group} title={t(`credits.${group}`)}>
-          {CREDITS_BY_GROUP[group].map((entry) => (
-            <Credit key={entry.title} {...entry} />
-          ))}
-        </Group>
-      ))}
+      <Deferred>
+        {GROUPS.map((group) => (
+          <Group key={group} title={t(`credits.${group}`)}>
+            {CREDITS_BY_GROUP[group].map((entry) => (
+              <Credit key={entry.title} {...entry} />
+            ))}
+          </Group>
+        ))}
+      </Deferred>
     </ParentScreen>
   );
 }

@@ -16,6 +16,7 @@ import { ParentScreen } from '../../components/parent/ParentScreen';
 import { ButtonRow, LinkRow, LockedRow } from '../../components/parent/Row';
 import { UnlockBanner } from '../../components/purchase/UnlockBanner';
 import { colors } from '../../components/theme';
+import { Deferred } from '../../components/ui/Deferred';
 import { Text } from '../../components/ui/Text';
 import type { ExternalLink } from '../../store/services';
 
@@ -56,20 +57,26 @@ export default function ParentAreaScreen(): ReactNode {
         />
         <ButtonRow icon={GearSixIcon} title={t('settings.title')} onPress={() => navigator.push('/parent/settings')} />
       </Group>
-      <Group title={t('parent.about')}>
-        <ButtonRow
-          icon={ShieldCheckIcon}
-          title={t('privacy.title')}
-          onPress={() => navigator.push('/parent/privacy')}
-        />
-        <ButtonRow icon={HandHeartIcon} title={t('credits.title')} onPress={() => navigator.push('/parent/credits')} />
-        <LinkRow icon={LifebuoyIcon} title={t('parent.support')} onPress={() => openLink('support')} />
-        <LinkRow icon={StarIcon} title={t('parent.review')} onPress={() => openLink('review')} />
-      </Group>
-      {hasLinkFailed && <Notice tone="error" icon={WarningCircleIcon} title={t('parent.linkFailed')} />}
-      <Text variant="caption" isCentered color={colors.text.secondary}>
-        {t('parent.promise')}
-      </Text>
+      <Deferred>
+        <Group title={t('parent.about')}>
+          <ButtonRow
+            icon={ShieldCheckIcon}
+            title={t('privacy.title')}
+            onPress={() => navigator.push('/parent/privacy')}
+          />
+          <ButtonRow
+            icon={HandHeartIcon}
+            title={t('credits.title')}
+            onPress={() => navigator.push('/parent/credits')}
+          />
+          <LinkRow icon={LifebuoyIcon} title={t('parent.support')} onPress={() => openLink('support')} />
+          <LinkRow icon={StarIcon} title={t('parent.review')} onPress={() => openLink('review')} />
+        </Group>
+        {hasLinkFailed && <Notice tone="error" icon={WarningCircleIcon} title={t('parent.linkFailed')} />}
+        <Text variant="caption" isCentered color={colors.text.secondary}>
+          {t('parent.promise')}
+        </Text>
+      </Deferred>
     </ParentScreen>
   );
 }

@@ -14,6 +14,7 @@ import { ResetProgress } from '../../components/parent/ResetProgress';
 import { ButtonRow, Row } from '../../components/parent/Row';
 import { SwitchRow } from '../../components/parent/SwitchRow';
 import { colors, spacing } from '../../components/theme';
+import { Deferred } from '../../components/ui/Deferred';
 import { Text } from '../../components/ui/Text';
 import { NATIVE_LANGUAGE_NAMES } from '../../store/i18n/languages';
 import { AUTO_INTERVALS_SECONDS } from '../../store/settings/createSettings';
@@ -56,11 +57,13 @@ export default function SettingsScreen(): ReactNode {
           onPress={() => setSheetOpen(true)}
         />
       </Group>
-      <ResetProgress />
-      <View style={styles.version}>
-        <BeetleImage speciesId={FEATURED.jewel} size={60} />
-        <Text variant="caption" color={colors.text.secondary}>{`${t('appName')} ${services.appVersion}`}</Text>
-      </View>
+      <Deferred>
+        <ResetProgress />
+        <View style={styles.version}>
+          <BeetleImage speciesId={FEATURED.jewel} size={60} />
+          <Text variant="caption" color={colors.text.secondary}>{`${t('appName')} ${services.appVersion}`}</Text>
+        </View>
+      </Deferred>
       {isSheetOpen && <LanguageSheet onClose={() => setSheetOpen(false)} />}
     </ParentScreen>
   );

@@ -10,6 +10,7 @@ import { useNavigator } from '../hooks/useNavigator';
 import { Artboard, Layer, SceneryLayer } from '../scenery/Artboard';
 import { colors, targets } from '../theme';
 import { Badge } from '../ui/Badge';
+import { Deferred } from '../ui/Deferred';
 import { IdleCue } from '../ui/IdleCue';
 import { SpringTarget } from '../ui/SpringTarget';
 import { Text } from '../ui/Text';
@@ -34,11 +35,13 @@ export const CollectionTree = memo(function CollectionTree({ scale }: { scale: n
       <Artboard size={TREE_SIZE} scale={scale}>
         <SceneryLayer name="scene-collection-tree" x={195} y={184} width={391} />
         <SceneryLayer name="leaf-backlit" x={334} y={290} width={104} rotate={48} />
-        {residents.map(({ id }, index) => (
-          <Layer key={id} {...perches[index]} width={MAX_TARGET_SIZE}>
-            <Resident speciesId={id} scale={scale} hasIdleCue={index === 0} />
-          </Layer>
-        ))}
+        <Deferred>
+          {residents.map(({ id }, index) => (
+            <Layer key={id} {...perches[index]} width={MAX_TARGET_SIZE}>
+              <Resident speciesId={id} scale={scale} hasIdleCue={index === 0} />
+            </Layer>
+          ))}
+        </Deferred>
         {residents.length === 0 && <EmptyTree width={TREE_SIZE.width * scale} />}
       </Artboard>
     </View>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, { cubicBezier, type CSSTransitionProperties } from 'react-native-reanimated';
 import { useIsReducedMotion } from '../hooks/useAppStore';
@@ -35,27 +35,15 @@ export function SpringTarget({
   ...props
 }: SpringTargetProps): ReactNode {
   const isReducedMotion = useIsReducedMotion();
+  const [isPressed, setPressed] = useState(false);
+  const transform = dropDistance
+    ? [{ translateY: isPressed ? dropDistance : 0 }]
+    : [{ scale: isPressed ? PRESSED_SCALE : 1 }];
+  const transition = isPressed ? PRESS_TRANSITION : RELEASE_TRANSITION;
   return (
-    <TapTarget {...props}>
-      {({ pressed }) => (
-        <>
-          {underlay}
-          <Animated.View
-            style={[
-              contentStyle,
-              getDepthStyle(pressed, dropDistance),
-              !isReducedMotion && (pressed ? PRESS_TRANSITION : RELEASE_TRANSITION),
-            ]}
-          >
-            {children}
-          </Animated.View>
-        </>
-      )}
+    <TapTarget {...props} onPressIn={() => setPressed(true)} onPressOut={() => setPressed(false)}>
+      {underlay}
+      <Animated.View style={[contentStyle, { transform }, !isReducedMotion && transition]}>{children}</Animated.View>
     </TapTarget>
   );
-}
-
-function getDepthStyle(isPressed: boolean, dropDistance: number | undefined): ViewStyle {
-  if (dropDistance) return { transform: [{ translateY: isPressed ? dropDistance : 0 }] };
-  return { transform: [{ scale: isPressed ? PRESSED_SCALE : 1 }] };
 }
