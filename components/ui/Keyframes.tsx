@@ -47,24 +47,28 @@ export function Keyframes({
   const isReducedMotion = useIsReducedMotion();
   const isAnimated = isPlaying && !(isLooping && isReducedMotion);
   const fadeFrames = opacity.map((value) => ({ opacity: value }));
-  const motionFrames = listMotionFrames(motionTracks).slice(isAnimated && isReducedMotion ? -1 : 0);
-  const animations = [fadeFrames, motionFrames].filter((frames) => isAnimated && frames.length > 1);
+  const motionFrames = listMotionFrames(motionTracks);
+  const animations = (isReducedMotion ? [fadeFrames] : [fadeFrames, motionFrames]).filter(
+    (frames) => frames.length > 0,
+  );
+  const restingIndex = isAnimated ? -1 : 0;
 
   return (
     <Animated.View
       testID={testID}
       style={[
         style,
-        fadeFrames[0],
-        motionFrames[0],
-        animations.length > 0 && {
-          animationName: animations.map(keyByPercentage),
-          animationDuration: durationMs,
-          animationDelay: delayMs,
-          animationTimingFunction: easing,
-          animationIterationCount: isLooping ? 'infinite' : 1,
-          animationFillMode: 'forwards',
-        },
+        fadeFrames.at(restingIndex),
+        motionFrames.at(restingIndex),
+        isAnimated &&
+          animations.length > 0 && {
+            animationName: animations.map(keyByPercentage),
+            animationDuration: durationMs,
+            animationDelay: delayMs,
+            animationTimingFunction: easing,
+            animationIterationCount: isLooping ? 'infinite' : 1,
+            animationFillMode: 'backwards',
+          },
       ]}
     >
       {children}

@@ -1,5 +1,5 @@
 import { feedBeetle } from '../../store/progress/feedBeetle';
-import { calculateSizeLevel, getProgress, isMastered } from '../../store/progress/progressRules';
+import { calculateLevelFraction, calculateSizeLevel, getProgress, isMastered } from '../../store/progress/progressRules';
 import { ATLAS, createProgressRow, HERCULES } from '../support/rows';
 import { getClipSource, getEffectSource, getSpecies } from '../support/species';
 import { START_TIME, startStore } from '../support/startStore';
@@ -13,6 +13,10 @@ async function startWithRow(fields) {
 
 test('the Size Level rises with every third feed, up to 5', () => {
   expect([0, 2, 3, 5, 6, 14, 15, 18, 300].map(calculateSizeLevel)).toEqual([0, 0, 1, 1, 2, 4, 5, 5, 5]);
+});
+
+test('each feed earns a third of the next Size Level, until the highest', () => {
+  expect([0, 1, 2, 3, 14, 15, 16].map(calculateLevelFraction)).toEqual([0, 1 / 3, 2 / 3, 0, 2 / 3, 0, 0]);
 });
 
 test.each([

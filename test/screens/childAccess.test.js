@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent, within } from 'expo-router/testing-library';
 import { StyleSheet } from 'react-native';
 import { IDLE_TIMEOUT_MS, TAP_GUARD_MS } from '../../store/input/createInput';
+import { getAnimationStartStyle } from '../support/animations';
 import { getLabel } from '../support/childScreens';
 import { advanceTime, listImageSources, pressButton, pressSystemBack, renderApp } from '../support/renderApp';
 import { createProgressRow, HERCULES } from '../support/rows';
@@ -173,10 +174,9 @@ describe('accessibility', () => {
     const app = await renderApp({ initialUrl: '/flashcards' });
     const getSlideOffset = () => {
       let element = screen.getByLabelText('Flip the card');
-      while (!StyleSheet.flatten(element.props.style)?.transform) element = element.parent;
-      return StyleSheet.flatten(element.props.style).transform[0].translateX;
+      while (!StyleSheet.flatten(element.props.style)?.animationName) element = element.parent;
+      return getAnimationStartStyle(element).transform[0].translateX;
     };
-    // The Reanimated mock renders the first frame of an animation.
     expect(getSlideOffset()).toBeGreaterThan(0);
 
     act(() => app.setReducedMotion(true));
