@@ -13,7 +13,7 @@ import { Text } from '../ui/Text';
 export const CARD_SIZE = { width: 330, height: 456 };
 
 const FLIP_DURATION_MS = 360;
-/** The faces change places halfway through the turn, when the card is seen edge-on. */
+/** The faces swap halfway through the turn, when the card is seen edge-on. */
 const FLIP_TRANSITION: CSSTransitionProperties = {
   transitionProperty: ['transform', 'opacity'],
   transitionDuration: [FLIP_DURATION_MS, 1],
