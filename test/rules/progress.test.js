@@ -1,5 +1,10 @@
 import { feedBeetle } from '../../store/progress/feedBeetle';
-import { calculateLevelFraction, calculateSizeLevel, getProgress, isMastered } from '../../store/progress/progressRules';
+import {
+  calculateLevelFraction,
+  calculateSizeLevel,
+  getProgress,
+  isMastered,
+} from '../../store/progress/progressRules';
 import { ATLAS, createProgressRow, HERCULES } from '../support/rows';
 import { getClipSource, getEffectSource, getSpecies } from '../support/species';
 import { START_TIME, startStore } from '../support/startStore';
